@@ -1,0 +1,14 @@
+export const MAX_FIX_AGE_MS = 120_000;
+
+export const LOW_FREE_SPACE_BYTES = 200_000_000;
+export const MIN_FREE_SPACE_BYTES = 50_000_000;
+
+export const MAX_QUEUED_PRESS_COUNT = 3;
+
+/** Larger files go to the streaming hasher instead of being read into JavaScript. */
+export const MAX_IN_MEMORY_HASH_BYTES = 16 * 1024 * 1024;
+
+/** Includes the clash suffix and excludes the extension. */
+export const MAX_FILE_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_PROJECT_NAME_LENGTH = 80;
