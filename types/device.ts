@@ -54,8 +54,8 @@ export interface PageSize {
 
 export interface Printer {
   /** Renders `html` without margins to a PDF at `destinationUri`. Callers make one call at a time. */
-  printToFile(html: string, pageSize: PageSize, destinationUri: string): Promise<{ pageCount: number }>;
-  /** Shows the PDF in the platform's print preview. Resolves when the user dismisses it. */
+  printToFile(html: string, pageSize: PageSize, destinationUri: string): Promise<void>;
+  /** Shows the PDF in the platform's print preview. The file must outlive the call: Android resolves at once. */
   previewPdf(uri: string): Promise<void>;
 }
 

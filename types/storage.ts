@@ -24,7 +24,8 @@ export interface FileWriter {
 
 /**
  * All URIs are absolute, and directory URIs end with "/". Every method that creates a file also creates its
- * parent directories and replaces an existing file. A write is not atomic; a move is.
+ * parent directories and replaces an existing file. A write is not atomic. A move is a rename where the
+ * platform allows one; if a move is interrupted and its source still exists, the source is the complete file.
  */
 export interface FileStore {
   readonly documentDirectory: string;
