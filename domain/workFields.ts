@@ -1,0 +1,33 @@
+import type { LabeledValues, WorkFieldDef } from "../types/records";
+import { normalizeName } from "./text";
+
+export interface FieldEntry {
+  key: string;
+  label: string;
+  value: string;
+}
+
+/** Returns the same key for the same label in any script. The key is valid inside a `{field:key}` token. */
+export function getFieldKey(label: string): string {
+  const key = normalizeName(label).replace(/[\s{}]+/g, "-");
+  // Keys index plain objects, where "constructor" would find an inherited member.
+  return key in Object.prototype ? `${key}-field` : key;
+}
+
+export function listFieldEntries({ fieldValues, fieldLabels }: LabeledValues): FieldEntry[] {
+  return Object.entries(fieldValues).map(([key, value]) => ({ key, label: fieldLabels[key] ?? key, value }));
+}
+
+/** Later entries override earlier ones, and an empty value removes the field. */
+export function toLabeledValues(entries: readonly FieldEntry[]): LabeledValues {
+  const lastEntryByKey = new Map(entries.map((entry) => [entry.key, entry]));
+  const filledEntries = [...lastEntryByKey.values()].filter(({ value }) => value.trim() !== "");
+  return {
+    fieldValues: Object.fromEntries(filledEntries.map(({ key, value }) => [key, value.trim()])),
+    fieldLabels: Object.fromEntries(filledEntries.map(({ key, label }) => [key, label])),
+  };
+}
+
+export function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
+  return workFields.map(({ key, label, defaultValue }) => ({ key, label, value: defaultValue ?? "" }));
+}
