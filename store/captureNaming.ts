@@ -1,0 +1,39 @@
+import { getExtension } from "../domain/fileNames";
+import { expandTemplate } from "../domain/fileNameTemplate";
+import type { NameIndex } from "../domain/nameIndex";
+import type { Capture, CaptureDraft, OriginalFile } from "../types/records";
+import { selectCaptureNames } from "./captureSelectors";
+import type { RootState } from "./types";
+
+/** Returns the file name of `capture` before sanitizing, truncation and the clash suffix. */
+export function selectExpandedName(state: RootState, capture: CaptureDraft, seq: number): string {
+  const { takenAt, fieldValues } = capture;
+  return expandTemplate(capture.filenameTemplate, {
+    takenAt,
+    fieldValues,
+    seq,
+    ...selectCaptureNames(state, capture),
+  });
+}
+
+/** Allocates a file name and returns the capture's first record. */
+export function createCaptureRecord(
+  state: RootState,
+  nameIndex: NameIndex,
+  capture: CaptureDraft & OriginalFile,
+  seq: number,
+): Capture {
+  return {
+    ...capture,
+    seq,
+    fileName: nameIndex.allocateFileName(
+      selectExpandedName(state, capture, seq),
+      getExtension(capture.fileUri),
+    ),
+    lastVerify: null,
+    lastVerifiedAt: null,
+    mismatchSha256: null,
+    detailsEditedAt: null,
+    revision: 1,
+  };
+}

@@ -1,0 +1,42 @@
+import { applyVerification } from "../domain/integrity";
+import { verifyCapture } from "../services/integrityService";
+import { runForEach } from "../services/tasks";
+import type { Verification } from "../types/records";
+import type { TaskOptions } from "../types/tasks";
+import { capturesUpdated, selectCaptureById, selectCapturesByIds } from "./capturesSlice";
+import type { AppThunk } from "./types";
+
+const RESULT_BATCH_SIZE = 200;
+
+/** Stores the results on the captures that still exist. */
+export function storeVerifications(verifications: readonly Verification[]): AppThunk {
+  return (dispatch, getState) => {
+    const captures = verifications.flatMap((verification) => {
+      const capture = selectCaptureById(getState(), verification.captureId);
+      return capture ? [applyVerification(capture, verification)] : [];
+    });
+    if (captures.length > 0) dispatch(capturesUpdated(captures));
+  };
+}
+
+/** Hashes each original again and stores the results. If cancelled, resolves with the results so far. */
+export function verifyCaptures(
+  ids: readonly string[],
+  options: TaskOptions = {},
+): AppThunk<Promise<Verification[]>> {
+  return async (dispatch, getState, { device }) => {
+    const verifications: Verification[] = [];
+    let storedCount = 0;
+    const storeBatch = (): void => {
+      dispatch(storeVerifications(verifications.slice(storedCount)));
+      storedCount = verifications.length;
+    };
+
+    await runForEach(device.clock, selectCapturesByIds(getState(), ids), options, async (capture) => {
+      verifications.push(await verifyCapture(device, capture));
+      if (verifications.length - storedCount >= RESULT_BATCH_SIZE) storeBatch();
+    });
+    storeBatch();
+    return verifications;
+  };
+}
