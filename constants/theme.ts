@@ -29,6 +29,8 @@ export const colors = {
   warningOnDark: "#FFB020",
   recording: "#D92D20",
   scrim: "rgba(11, 16, 23, 0.55)",
+  ripple: "rgba(31, 55, 89, 0.12)",
+  rippleOnDark: "rgba(255, 255, 255, 0.24)",
 } as const;
 
 export const fontFamilies = {
@@ -49,6 +51,7 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   mono: { fontFamily: fontFamilies.mono, fontSize: 14, lineHeight: 20 },
+  monoSmall: { fontFamily: fontFamilies.mono, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -56,3 +59,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radii = { tile: 8, control: 10, card: 12, dialog: 16, sheet: 20, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
+
+/** Limits the growth of text in bars, whose height would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+/** The background that a component is drawn on. */
+export type Appearance = "light" | "dark";

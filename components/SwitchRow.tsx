@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii } from "../constants/theme";
+import { ListRow, type ListRowProps } from "./ListRow";
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  "title" | "subtitle" | "icon" | "isDisabled" | "isFlush"
+> {
+  value: boolean;
+  onValueChange: (value: boolean) => unknown;
+}
+
+/** The whole row is the switch, so the track is drawn rather than nested as a second control. */
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      isChecked={value}
+      onPress={() => onValueChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
+  trackOn: { alignItems: "flex-end", backgroundColor: colors.primary },
+  thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.surface },
+});
