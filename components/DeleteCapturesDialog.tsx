@@ -1,0 +1,136 @@
+import { type ReactElement, useState } from "react";
+
+import { formatCount, formatInteger } from "../domain/text";
+import { useAppDispatch, useAppStore } from "../hooks/useAppStore";
+import { useCancellableTask } from "../hooks/useCancellableTask";
+import { useToast } from "../hooks/useToast";
+import { selectCapturesByIds } from "../store/capturesSlice";
+import { deleteCaptures, type DeleteOutcome } from "../store/deleteThunks";
+import { selectPairs } from "../store/pairsSlice";
+import type { RootState } from "../store/types";
+import { AppButton } from "./AppButton";
+import { AppDialog } from "./AppDialog";
+import { ConfirmDialog } from "./ConfirmDialog";
+import { type CountRow, CountTable } from "./CountTable";
+import { ProgressDialog } from "./ProgressDialog";
+
+interface DeleteCapturesDialogProps {
+  /** Must not change while the dialog is mounted. */
+  captureIds: readonly string[];
+  /** Called when the flow has ended, whatever its outcome. Must unmount the dialog. */
+  onClose: () => void;
+  /** Called just before `onClose` if at least one capture was deleted. */
+  onDeleted?: () => void;
+}
+
+interface PartialFailure {
+  deletedCount: number;
+  failedFileNames: string[];
+}
+
+function countAffectedPairs(state: RootState, captureIds: readonly string[]): number {
+  const idSet = new Set(captureIds);
+  return selectPairs(state).filter(({ beforeId, afterId }) => idSet.has(beforeId) || idSet.has(afterId))
+    .length;
+}
+
+function formatQuestion(captureCount: number, pairCount: number): string {
+  const pairsText = pairCount > 0 ? ` and ${formatCount(pairCount, "Before/After pair")}` : "";
+  return `Delete ${formatCount(captureCount, "capture")}${pairsText}?`;
+}
+
+function formatConsequence(captureCount: number): string {
+  const subject = captureCount === 1 ? "The original and its details" : "The originals and their details";
+  return `${subject} will be erased from this phone. This can’t be undone.`;
+}
+
+function formatOutcome(deletedCount: number, totalCount: number): string {
+  if (deletedCount === totalCount) return `${formatCount(deletedCount, "capture")} deleted`;
+  return `Stopped. ${formatInteger(deletedCount)} of ${formatCount(totalCount, "capture")} deleted.`;
+}
+
+function listFailureRows({ deletedCount, failedFileNames }: PartialFailure): CountRow[] {
+  const failedRow: CountRow = {
+    icon: "alert-circle",
+    tone: "error",
+    label: "Not deleted",
+    count: failedFileNames.length,
+    fileNames: failedFileNames,
+  };
+  if (deletedCount === 0) return [failedRow];
+  return [{ icon: "check-circle", tone: "success", label: "Deleted", count: deletedCount }, failedRow];
+}
+
+/** The whole delete flow: confirmation, progress and result. It is open while mounted. */
+export function DeleteCapturesDialog({
+  captureIds,
+  onClose,
+  onDeleted,
+}: DeleteCapturesDialogProps): ReactElement {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  // Counted once, so that the question does not change while the records are being removed.
+  const [pairCount] = useState(() => countAffectedPairs(store.getState(), captureIds));
+  const [failure, setFailure] = useState<PartialFailure | null>(null);
+  const totalCount = captureIds.length;
+
+  function endFlow(deletedCount: number): void {
+    if (deletedCount > 0) onDeleted?.();
+    onClose();
+  }
+
+  function reportOutcome({ deletedIds, failedIds }: DeleteOutcome): void {
+    if (failedIds.length > 0) {
+      const failedFileNames = selectCapturesByIds(store.getState(), failedIds).map(
+        ({ fileName }) => fileName,
+      );
+      setFailure({ deletedCount: deletedIds.length, failedFileNames });
+      return;
+    }
+    showToast(formatOutcome(deletedIds.length, totalCount));
+    endFlow(deletedIds.length);
+  }
+
+  async function runDelete(): Promise<void> {
+    const outcome = await runTask(totalCount, (options) => dispatch(deleteCaptures(captureIds, options)));
+    if (outcome.status === "ignored") return;
+    const deleteOutcome = outcome.status === "failed" ? null : outcome.value;
+    reportOutcome(deleteOutcome ?? { deletedIds: [], failedIds: [...captureIds] });
+  }
+
+  if (failure !== null) {
+    const closeResult = (): void => endFlow(failure.deletedCount);
+    return (
+      <AppDialog
+        isVisible
+        icon="delete-alert-outline"
+        tone="error"
+        title={`Couldn’t delete ${formatCount(failure.failedFileNames.length, "capture")}`}
+        message="The phone didn’t allow the change. Anything not deleted is still in the Library, so you can try again."
+        onDismiss={closeResult}
+        actions={<AppButton label="Close" onPress={closeResult} />}
+      >
+        <CountTable rows={listFailureRows(failure)} />
+      </AppDialog>
+    );
+  }
+
+  if (progress !== null && totalCount > 1) {
+    return <ProgressDialog title="Deleting captures" progress={progress} onCancel={cancelTask} />;
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      icon="trash-can-outline"
+      title={formatQuestion(totalCount, pairCount)}
+      message={formatConsequence(totalCount)}
+      confirmLabel="Delete"
+      onConfirm={runDelete}
+      onCancel={onClose}
+    />
+  );
+}
