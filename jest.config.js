@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   "@react-navigation",
   "@reduxjs/toolkit",
   "@shopify/flash-list",
-  "any-ascii",
   "color",
   "expo",
   "image-meta",
@@ -25,8 +24,6 @@ const LOGIC_TEST_PATTERN = "/test/(domain|services|store|dev/fakes)/.*\\.test\\.
 const sharedConfig = {
   roots: ["<rootDir>/test"],
   transform: { "\\.m?[jt]sx?$": expoPreset.transform["\\.[jt]sx?$"] },
-  // any-ascii exports only an "import" condition, which Jest's CommonJS resolver does not match.
-  moduleNameMapper: { "^any-ascii$": "<rootDir>/node_modules/any-ascii/any-ascii.js" },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
     "/node_modules/react-native-reanimated/plugin/",

@@ -81,19 +81,12 @@ export function createFakePrinter(fileStore: FakeFileStore) {
   const printer = {
     jobs: [] as { html: string; pageSize: PageSize; destinationUri: string }[],
     previewedUris: [] as string[],
-    /** The page count to report: the fake does no layout. Browser tests print real PDFs. */
-    pageCount: 1,
-    async printToFile(
-      html: string,
-      pageSize: PageSize,
-      destinationUri: string,
-    ): Promise<{ pageCount: number }> {
+    async printToFile(html: string, pageSize: PageSize, destinationUri: string) {
       if (isPrinting) throw new Error("Another print job is running");
       isPrinting = true;
       try {
         printer.jobs.push({ html, pageSize, destinationUri });
         await fileStore.write(destinationUri, `%PDF-1.4\n% job ${printer.jobs.length}\n%%EOF\n`);
-        return { pageCount: printer.pageCount };
       } finally {
         isPrinting = false;
       }
