@@ -1,0 +1,3 @@
+import type { ShareAction } from "../../types/sharing";
+
+export const ACTION_LABELS: Record<ShareAction, string> = { share: "Share", save: "Save" };
