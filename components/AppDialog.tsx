@@ -5,6 +5,7 @@ import { Modal, Portal } from "react-native-paper";
 import { colors, radii, spacing } from "../constants/theme";
 import { TONE_COLORS, type Tone } from "../constants/tones";
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useModalOverlay } from "../hooks/useModalOverlay";
 import { useScreenContextBridge } from "../hooks/useScreenContextBridge";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -35,6 +36,7 @@ export function AppDialog({
 }: AppDialogProps): ReactElement | null {
   const wrapInScreenContexts = useScreenContextBridge();
   useAnnouncement(isVisible ? title : null);
+  useModalOverlay(isVisible);
   if (!isVisible) return null;
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../constants/theme";
 import { TONE_COLORS, type Tone } from "../constants/tones";
+import { formatInteger } from "../domain/text";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -27,7 +28,7 @@ function CountTableRow({ icon, tone, label, count, fileNames = [] }: CountRow): 
         <AppText variant="bodySmall" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="labelStrong">{count.toLocaleString("en-US")}</AppText>
+        <AppText variant="labelStrong">{formatInteger(count)}</AppText>
       </View>
       {fileNames.slice(0, MAX_LISTED_FILE_COUNT).map((fileName) => (
         <AppText key={fileName} variant="monoSmall" color={colors.secondaryText} style={styles.fileName}>
@@ -36,7 +37,7 @@ function CountTableRow({ icon, tone, label, count, fileNames = [] }: CountRow): 
       ))}
       {unlistedCount > 0 && (
         <AppText variant="caption" color={colors.secondaryText} style={styles.fileName}>
-          {`and ${unlistedCount.toLocaleString("en-US")} more`}
+          {`and ${formatInteger(unlistedCount)} more`}
         </AppText>
       )}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
 import { colors, MIN_TOUCH_SIZE, radii, spacing, type Appearance } from "../constants/theme";
+import { useModalOverlay } from "../hooks/useModalOverlay";
 import type { PressHandler } from "../hooks/usePressGuard";
 import { AppIconButton } from "./AppIconButton";
 import { AppText } from "./AppText";
@@ -27,6 +28,7 @@ const TRANSPARENT_BACKDROP_THEME = { colors: { backdrop: "transparent" } };
 /** The last action of a `ScreenBar`; the menu opens under the bar's right end. */
 export function OverflowMenu({ items, appearance }: OverflowMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  useModalOverlay(isOpen);
 
   function selectItem(item: MenuItem): unknown {
     setIsOpen(false);

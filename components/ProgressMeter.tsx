@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../constants/theme";
 import { getPercentage } from "../domain/progress";
+import { formatInteger } from "../domain/text";
 import type { TaskProgress } from "../types/tasks";
 import { AppText } from "./AppText";
 
@@ -15,7 +16,7 @@ interface ProgressMeterProps {
 /** A bar with the count and the percentage under it. */
 export function ProgressMeter({ label, progress }: ProgressMeterProps): ReactElement {
   const percentage = getPercentage(progress);
-  const countText = `${progress.completedCount.toLocaleString("en-US")} of ${progress.totalCount.toLocaleString("en-US")}`;
+  const countText = `${formatInteger(progress.completedCount)} of ${formatInteger(progress.totalCount)}`;
   return (
     <View
       accessible

@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { LibraryScreen } from "../screens/Library/LibraryScreen";
+import type { RootStackParamList } from "./routes";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The first screen is the home screen. Each screen draws its own `ScreenBar`. */
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Library" component={LibraryScreen} />
+    </Stack.Navigator>
+  );
+}
