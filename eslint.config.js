@@ -87,7 +87,9 @@ module.exports = defineConfig([
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       // Metro resolves images and fonts through require().
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(jpg|png|ttf|wasm)$"] }],
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.(jpg|png|ttf|wasm|mp4|webm)$"] }],
+      // `async` without `await` turns a synchronous native error into a rejection.
+      "@typescript-eslint/require-await": "off",
       // The services are objects of closures, so a detached method loses nothing.
       "@typescript-eslint/unbound-method": "off",
     },

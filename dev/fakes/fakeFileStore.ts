@@ -3,7 +3,6 @@ import { Buffer } from "buffer";
 import type { Clock } from "../../types/device";
 import type { FileReader, FileStore, FileWriter } from "../../types/storage";
 import { createFileTree, type FakeFile } from "./fileTree";
-import { toPromise } from "./toPromise";
 
 /** The additional methods are synchronous. Their `uri` may also be relative to the document directory. */
 export interface FakeFileStore extends FileStore {
@@ -134,8 +133,8 @@ export function createFakeFileStore({
     };
   }
 
-  const decodeFile = (uri: string, encoding: "utf8" | "base64"): Promise<string> =>
-    toPromise(() => Buffer.from(requireFile(uri).bytes).toString(encoding));
+  const decodeFile = async (uri: string, encoding: "utf8" | "base64"): Promise<string> =>
+    Buffer.from(requireFile(uri).bytes).toString(encoding);
 
   return {
     get documentDirectory() {
@@ -146,17 +145,16 @@ export function createFakeFileStore({
       const file = tree.getFile(uri);
       return Promise.resolve(file ? { sizeBytes: file.bytes.length, modifiedAtMs: file.modifiedAtMs } : null);
     },
-    readBytes: (uri) => toPromise(() => copyToBytes(requireFile(uri).bytes)),
+    readBytes: async (uri) => copyToBytes(requireFile(uri).bytes),
     readText: (uri) => decodeFile(uri, "utf8"),
     readBase64: (uri) => decodeFile(uri, "base64"),
-    write: (uri, content) => toPromise(() => writeBytes(uri, copyToBytes(content))),
-    move: (sourceUri, destinationUri) => toPromise(() => moveFile(sourceUri, destinationUri)),
-    copy: (sourceUri, destinationUri) =>
-      toPromise(() => writeBytes(destinationUri, requireFile(sourceUri).bytes)),
-    remove: (uri) => toPromise(() => removeEntry(uri)),
-    listDirectory: (directoryUri) => Promise.resolve(tree.listNames(directoryUri)),
-    getDirectorySize: (directoryUri) => Promise.resolve(getDirectorySize(directoryUri)),
-    getFreeSpaceBytes: () => Promise.resolve(Math.max(freeSpaceBytes, 0)),
+    write: async (uri, content) => writeBytes(uri, copyToBytes(content)),
+    move: async (sourceUri, destinationUri) => moveFile(sourceUri, destinationUri),
+    copy: async (sourceUri, destinationUri) => writeBytes(destinationUri, requireFile(sourceUri).bytes),
+    remove: async (uri) => removeEntry(uri),
+    listDirectory: async (directoryUri) => tree.listNames(directoryUri),
+    getDirectorySize: async (directoryUri) => getDirectorySize(directoryUri),
+    getFreeSpaceBytes: async () => Math.max(freeSpaceBytes, 0),
     openReader: (uri) => createReader(requireFile(uri).bytes),
     openWriter,
 

@@ -1,7 +1,6 @@
 import { Buffer } from "buffer";
 
 import type { KeyValueStore } from "../../types/storage";
-import { toPromise } from "./toPromise";
 
 /** The size of Android's SQLite cursor window. A larger value can be written but not read. */
 export const MAX_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
@@ -41,19 +40,17 @@ export function createFakeKeyValueStore({
 
   return {
     values,
-    getMany: (keys) => toPromise(() => keys.map(getValue)),
-    set: (key, value) =>
-      toPromise(() => {
-        if (maxTotalBytes !== undefined && getTotalBytesAfterWrite(key, value) > maxTotalBytes) {
-          throw new Error(`Database is full: writing key "${key}" exceeds maxTotalBytes ${maxTotalBytes}`);
-        }
-        values.set(key, value);
-        onChange?.(key, value);
-      }),
-    remove: (key) =>
-      toPromise(() => {
-        if (values.delete(key)) onChange?.(key, null);
-      }),
-    listKeys: () => Promise.resolve([...values.keys()]),
+    getMany: async (keys) => keys.map(getValue),
+    set: async (key, value) => {
+      if (maxTotalBytes !== undefined && getTotalBytesAfterWrite(key, value) > maxTotalBytes) {
+        throw new Error(`Database is full: writing key "${key}" exceeds maxTotalBytes ${maxTotalBytes}`);
+      }
+      values.set(key, value);
+      onChange?.(key, value);
+    },
+    remove: async (key) => {
+      if (values.delete(key)) onChange?.(key, null);
+    },
+    listKeys: async () => [...values.keys()],
   };
 }

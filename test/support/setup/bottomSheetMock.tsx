@@ -54,14 +54,21 @@ function BottomSheetModal({
   );
 }
 
-function BottomSheetBackdrop({ pressBehavior = "close", onPress }) {
+function BottomSheetBackdrop({ pressBehavior = "close", onPress, accessibilityLabel }) {
   const dismiss = useContext(DismissContext);
   const handlePress = () => {
     if (pressBehavior === "none") return;
     onPress?.();
     if (pressBehavior === "close") dismiss();
   };
-  return <Pressable testID="bottom-sheet-backdrop" onPress={handlePress} />;
+  return (
+    <Pressable
+      testID="bottom-sheet-backdrop"
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      onPress={handlePress}
+    />
+  );
 }
 
 export const bottomSheetMock = {
