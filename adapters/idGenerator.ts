@@ -1,0 +1,5 @@
+import { randomUUID } from "expo-crypto";
+
+import type { IdGenerator } from "../types/device";
+
+export const idGenerator: IdGenerator = { createId: () => randomUUID() };

@@ -1,0 +1,34 @@
+import { printAsync, printToFileAsync } from "expo-print";
+import pTimeout from "p-timeout";
+
+import type { Printer } from "../types/device";
+import { fileStore } from "./fileStore";
+import { hasErrorCode } from "./nativeErrors";
+
+/** expo-print never settles if its web view's process is terminated. */
+const PRINT_TIMEOUT_MS = 180_000;
+
+export const printer: Printer = {
+  async printToFile(html, pageSize, destinationUri) {
+    const printing = printToFileAsync({
+      html,
+      // Android takes whole points only.
+      width: Math.round(pageSize.widthPt),
+      height: Math.round(pageSize.heightPt),
+      margins: { top: 0, right: 0, bottom: 0, left: 0 },
+      // Android's web view otherwise applies the system font scale, and text overflows fixed-height pages.
+      textZoom: 100,
+    });
+    const { uri } = await pTimeout(printing, PRINT_TIMEOUT_MS);
+    await fileStore.move(uri, destinationUri);
+  },
+
+  async previewPdf(uri) {
+    try {
+      await printAsync({ uri });
+    } catch (error) {
+      // iOS rejects when the user closes the preview without printing.
+      if (!hasErrorCode(error, ["ERR_PRINT_INCOMPLETE"])) throw error;
+    }
+  },
+};
