@@ -28,14 +28,26 @@ async function readPhotoMetadata({ fileStore }: DeviceServices, uri: string): Pr
   }
 }
 
-/** Moves a camera file into the media directory, and resolves with its `fileUri`. */
+/** Returns the ID of the capture whose save had begun with the camera file at `uri`, or null. */
+export function getClaimingCaptureId(uri: string): string | null {
+  return /\/claimed_([^/]+)\.\w+$/.exec(uri)?.[1] ?? null;
+}
+
+/**
+ * Moves a camera file into the media directory, and resolves with its `fileUri`. Android falls back to copying
+ * between directories, so the file takes the capture's ID first: recovery then replaces an interrupted copy
+ * instead of adding a duplicate.
+ */
 export async function moveToMediaDirectory(
   device: DeviceServices,
   cameraFileUri: string,
   captureId: string,
 ): Promise<string> {
-  const fileUri = `${MEDIA_DIRECTORY}${captureId}.${getExtension(cameraFileUri)}`;
-  await device.fileStore.move(cameraFileUri, getOriginalUri(device, { fileUri }));
+  const name = `${captureId}.${getExtension(cameraFileUri)}`;
+  const claimedUri = `${device.camera.outputDirectory}claimed_${name}`;
+  if (cameraFileUri !== claimedUri) await device.fileStore.move(cameraFileUri, claimedUri);
+  const fileUri = MEDIA_DIRECTORY + name;
+  await device.fileStore.move(claimedUri, getOriginalUri(device, { fileUri }));
   return fileUri;
 }
 

@@ -10,7 +10,7 @@ import {
   MEDIA_DIRECTORY,
   SIDECAR_EXTENSION,
 } from "./mediaPaths";
-import { inspectOriginal, moveToMediaDirectory } from "./originalService";
+import { getClaimingCaptureId, inspectOriginal, moveToMediaDirectory } from "./originalService";
 import { readSidecar, type Sidecar, writeSidecar } from "./sidecarService";
 import { attempt } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
@@ -55,7 +55,7 @@ export async function adoptCameraFile(device: DeviceServices, uri: string): Prom
       DECODE_PROBE_SIDE_PX,
       0.5,
     );
-  await moveToMediaDirectory(device, uri, device.idGenerator.createId());
+  await moveToMediaDirectory(device, uri, getClaimingCaptureId(uri) ?? device.idGenerator.createId());
 }
 
 async function estimateDraft(device: DeviceServices, id: string, fileUri: string): Promise<CaptureDraft> {
