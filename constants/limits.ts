@@ -4,8 +4,8 @@ export const LOW_FREE_SPACE_BYTES = 200_000_000;
 export const MIN_FREE_SPACE_BYTES = 50_000_000;
 
 export const MAX_QUEUED_PRESS_COUNT = 3;
-/** For one camera call, including the wait for the camera to start. */
-export const CAMERA_TIMEOUT_MS = 15_000;
+/** How long a shutter press waits for the camera to start. */
+export const CAMERA_START_TIMEOUT_MS = 10_000;
 
 /** Larger files go to the streaming hasher instead of being read into JavaScript. */
 export const MAX_IN_MEMORY_HASH_BYTES = 16 * 1024 * 1024;

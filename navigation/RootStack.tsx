@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { CameraScreen } from "../screens/Camera/CameraScreen";
+import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
 import type { RootStackParamList } from "./routes";
 
@@ -10,7 +12,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
     </Stack.Navigator>
   );
 }

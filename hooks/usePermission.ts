@@ -1,0 +1,40 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+
+import type { PermissionName, PermissionStatus } from "../types/device";
+import { useDeviceServices } from "./useDeviceServices";
+import { useIsAppInForeground } from "./useIsAppInForeground";
+
+export interface Permission {
+  /** Null until the first check has finished. */
+  status: PermissionStatus | null;
+  /** Shows the system prompt; the answer arrives in `status`. */
+  request: () => void;
+}
+
+/** Checks again on each return to the foreground, because the user can change it in the system settings. */
+export function usePermission(name: PermissionName): Permission {
+  const { permissions } = useDeviceServices();
+  const isAppInForeground = useIsAppInForeground();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  useEffect(() => {
+    if (isAppInForeground) permissions.getStatus(name).then(setStatus, () => setStatus("denied"));
+  }, [permissions, name, isAppInForeground]);
+
+  const request = useCallback(() => {
+    permissions.request(name).then(setStatus, () => setStatus("denied"));
+  }, [permissions, name]);
+
+  return { status, request };
+}
+
+/** Requests an undetermined permission once `isNeeded`. A dismissed prompt is not shown again by this hook. */
+export function usePermissionPrompt({ status, request }: Permission, isNeeded: boolean): void {
+  const hasPrompted = useRef(false);
+
+  useEffect(() => {
+    if (!isNeeded || status !== "undetermined" || hasPrompted.current) return;
+    hasPrompted.current = true;
+    request();
+  }, [isNeeded, status, request]);
+}
