@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppIconButton } from "../../components/AppIconButton";
+import { colors, spacing } from "../../constants/theme";
+import type { PixelSize } from "../../types/media";
+import { CaptureMedia, isZoomable } from "./CaptureMedia";
+import { CapturePager } from "./CapturePager";
+import { FullScreenViewer } from "./FullScreenViewer";
+import { PagerButtons } from "./PagerButtons";
+import type { CaptureSequence } from "./useCaptureSequence";
+
+const MIN_STAGE_HEIGHT = 152;
+/** The screen bar and the action bar, without the safe area. */
+const BARS_HEIGHT = 117;
+/** The summary and the panel down to its result, which stay in view so that Verify needs no scrolling. */
+const RESERVED_CONTENT_HEIGHT = 252;
+
+function useStageSize(isCollapsed: boolean): PixelSize {
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = windowWidth - insets.left - insets.right;
+  const viewportHeight = windowHeight - insets.top - insets.bottom - BARS_HEIGHT;
+  const availableHeight = Math.min(width, viewportHeight - RESERVED_CONTENT_HEIGHT * fontScale);
+  return { width, height: isCollapsed ? MIN_STAGE_HEIGHT : Math.max(MIN_STAGE_HEIGHT, availableHeight) };
+}
+
+/** The dark area at the top of Capture Detail, and the full-screen viewer that it opens. */
+export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactElement {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const size = useStageSize(sequence.current.lastVerify === "missing");
+  const openViewer = isZoomable(sequence.current) ? () => setIsViewerOpen(true) : undefined;
+
+  return (
+    <View style={[styles.stage, size]}>
+      <CapturePager
+        sequence={sequence}
+        width={size.width}
+        onTap={openViewer}
+        renderPage={(capture, isCurrent) => (
+          <CaptureMedia
+            capture={capture}
+            frameSize={size}
+            quality={isCurrent && !isViewerOpen ? "original" : "thumbnail"}
+          />
+        )}
+      />
+      <PagerButtons sequence={sequence} />
+      {openViewer && (
+        <AppIconButton
+          icon="arrow-expand"
+          label="View full screen"
+          appearance="dark"
+          onPress={openViewer}
+          style={styles.expandButton}
+        />
+      )}
+      {isViewerOpen && <FullScreenViewer sequence={sequence} onClose={() => setIsViewerOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { backgroundColor: colors.darkBackground },
+  expandButton: {
+    position: "absolute",
+    right: spacing.xs,
+    bottom: spacing.xs,
+    backgroundColor: colors.scrim,
+  },
+});
