@@ -1,0 +1,14 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const { withPrintHandler } = require("./server/printHandler");
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and node_modules are outside this Expo root.
+config.watchFolders = [path.resolve(__dirname, "..")];
+config.resolver.assetExts.push("wasm");
+config.server.enhanceMiddleware = withPrintHandler;
+
+module.exports = config;

@@ -1,0 +1,15 @@
+export const SAMPLE_PHOTOS = {
+  bathroomAfter: require("../assets/bathroom-after.jpg") as number,
+  bathroomBefore: require("../assets/bathroom-before.jpg") as number,
+  breakerPanel: require("../assets/breaker-panel.jpg") as number,
+  brickWall: require("../assets/brick-wall.jpg") as number,
+  deckAfter: require("../assets/deck-after.jpg") as number,
+  deckBefore: require("../assets/deck-before.jpg") as number,
+  kitchenAfter: require("../assets/kitchen-after.jpg") as number,
+  kitchenBefore: require("../assets/kitchen-before.jpg") as number,
+  outletRoughIn: require("../assets/outlet-rough-in.jpg") as number,
+  pipeManifold: require("../assets/pipe-manifold.jpg") as number,
+  roofFraming: require("../assets/roof-framing.jpg") as number,
+};
+
+export const SAMPLE_VIDEO: number = require("../assets/pipe-manifold.mp4");
