@@ -1,0 +1,50 @@
+import { File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
+
+import { printer } from "../../adapters/printer";
+import { createNativeError } from "./nativeError";
+
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+
+const A4 = { widthPt: 595.28, heightPt: 841.89 };
+const DESTINATION_URI = `${Paths.document.uri}exports/Deck.pdf`;
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test("renders at a fixed text size and moves the PDF to the destination", async () => {
+  const output = new File(Paths.cache, "output.pdf");
+  output.write("%PDF");
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: output.uri, numberOfPages: 1 });
+
+  await printer.printToFile("<p>Deck</p>", A4, DESTINATION_URI);
+
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: "<p>Deck</p>", width: 595, height: 842, textZoom: 100 }),
+  );
+  expect(await new File(DESTINATION_URI).text()).toBe("%PDF");
+  expect(output.exists).toBe(false);
+});
+
+test("times out a job that never settles", async () => {
+  jest.useFakeTimers();
+  jest.mocked(printToFileAsync).mockReturnValue(new Promise(() => {}));
+
+  const outcome = printer.printToFile("", A4, DESTINATION_URI).catch((error) => error);
+  await jest.runAllTimersAsync();
+
+  expect(await outcome).toMatchObject({ name: "TimeoutError" });
+});
+
+test("resolves when the user closes the iOS preview", async () => {
+  jest.mocked(printAsync).mockRejectedValue(createNativeError("ERR_PRINT_INCOMPLETE"));
+
+  await expect(printer.previewPdf(DESTINATION_URI)).resolves.toBeUndefined();
+});
+
+test("rejects when the preview cannot open the file", async () => {
+  jest.mocked(printAsync).mockRejectedValue(createNativeError("ERR_INVALID_URL"));
+
+  await expect(printer.previewPdf(DESTINATION_URI)).rejects.toThrow("ERR_INVALID_URL");
+});
