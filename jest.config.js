@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const expoPreset = require("jest-expo/jest-preset");
 
 /** Packages that Jest resolves to untranspiled source or to ES modules. Each entry is a name prefix. */
@@ -34,6 +36,8 @@ const sharedConfig = {
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 120_000,
+  // The default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   workerIdleMemoryLimit: "1GB",
   projects: [
     {
