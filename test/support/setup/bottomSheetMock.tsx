@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from "@gorhom/portal";
 import { createContext, useContext, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 
@@ -6,7 +7,10 @@ const libraryMock = jest.requireActual("@gorhom/bottom-sheet/mock");
 const DismissContext = createContext(() => {});
 const ANIMATED_VALUE = { value: 0, get: () => 0 };
 
-/** The library's own mock always renders its content. This one renders it between `present` and `dismiss`. */
+/**
+ * The library's own mock always renders its content, inline. Like the real modal, this one renders it
+ * through a portal, between `present` and `dismiss`.
+ */
 function BottomSheetModal({
   ref,
   children,
@@ -43,14 +47,16 @@ function BottomSheetModal({
 
   if (!isPresented) return null;
   return (
-    <DismissContext value={dismiss}>
-      <View testID="bottom-sheet">
-        {Backdrop && <Backdrop animatedIndex={ANIMATED_VALUE} animatedPosition={ANIMATED_VALUE} />}
-        {Handle && <Handle animatedIndex={ANIMATED_VALUE} animatedPosition={ANIMATED_VALUE} />}
-        {children}
-        {Footer && <Footer animatedFooterPosition={ANIMATED_VALUE} />}
-      </View>
-    </DismissContext>
+    <Portal>
+      <DismissContext value={dismiss}>
+        <View testID="bottom-sheet">
+          {Backdrop && <Backdrop animatedIndex={ANIMATED_VALUE} animatedPosition={ANIMATED_VALUE} />}
+          {Handle && <Handle animatedIndex={ANIMATED_VALUE} animatedPosition={ANIMATED_VALUE} />}
+          {children}
+          {Footer && <Footer animatedFooterPosition={ANIMATED_VALUE} />}
+        </View>
+      </DismissContext>
+    </Portal>
   );
 }
 
@@ -75,6 +81,7 @@ export const bottomSheetMock = {
   ...libraryMock,
   __esModule: true,
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
   BottomSheetBackdrop,
   BottomSheetView: View,
   BottomSheetFooter: View,
