@@ -6,7 +6,7 @@ const STATIC_SERVER_PORT = 8090;
 const STATIC_SERVER_URL = `http://127.0.0.1:${STATIC_SERVER_PORT}`;
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of the output of `npm run build:preview`. */
-const previewUrl = process.env.PREVIEW_URL;
+const previewUrl = process.env.PREVIEW_URL as string | undefined;
 
 export default defineConfig({
   testDir: "test",

@@ -12,7 +12,8 @@ import { encodeScaledImage } from "./jpegEncoding";
 
 async function loadCanvasKitSkia(): Promise<SkiaApi> {
   const canvasKit = await initCanvasKit({ locateFile: () => getAssetUrl(canvasKitWasm) });
-  return JsiSkApi(canvasKit);
+  // The package declares its types twice, and the enums of the two copies are nominally distinct.
+  return JsiSkApi(canvasKit) as unknown as SkiaApi;
 }
 
 export function createBrowserImageTools(fileStore: FileStore): ImageTools {

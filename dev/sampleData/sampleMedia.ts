@@ -12,4 +12,4 @@ export const SAMPLE_PHOTOS = {
   roofFraming: require("../assets/roof-framing.jpg") as number,
 };
 
-export const SAMPLE_VIDEO: number = require("../assets/pipe-manifold.mp4");
+export const SAMPLE_VIDEO = require("../assets/pipe-manifold.mp4") as number;
