@@ -10,10 +10,11 @@ import { AppDialog } from "../AppDialog";
 import { ConfirmDialog } from "../ConfirmDialog";
 import { CountTable, type CountRow } from "../CountTable";
 import { Footnote } from "../Footnote";
+import { VERIFY_RESULT_STYLES } from "../verifyResultStyles";
 import { ACTION_LABELS } from "./actionLabels";
 
 const SKIP_REASON_ROWS: readonly (Pick<CountRow, "icon" | "tone" | "label"> & { reason: SkipReason })[] = [
-  { reason: "missing", icon: "file-question-outline", tone: "warning", label: VERIFY_RESULT_LABELS.missing },
+  { reason: "missing", ...VERIFY_RESULT_STYLES.missing, label: VERIFY_RESULT_LABELS.missing },
   { reason: "decodeFailed", icon: "image-broken-variant", tone: "error", label: "Too damaged to stamp" },
   { reason: "copyFailed", icon: "alert-circle-outline", tone: "error", label: "Couldn’t be copied" },
 ];
@@ -42,9 +43,7 @@ export function MismatchDialog({ action, warning }: MismatchDialogProps): ReactE
       onCancel={warning.cancel}
     >
       <CountTable
-        rows={[
-          { icon: "alert-outline", tone: "error", label: VERIFY_RESULT_LABELS.mismatch, count, fileNames },
-        ]}
+        rows={[{ ...VERIFY_RESULT_STYLES.mismatch, label: VERIFY_RESULT_LABELS.mismatch, count, fileNames }]}
       />
       <Footnote text={INTEGRITY_DISCLAIMER} />
     </ConfirmDialog>
