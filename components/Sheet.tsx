@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../constants/theme";
 import { useBackHandler } from "../hooks/useBackHandler";
 import { useIsScreenFocused } from "../hooks/useIsScreenFocused";
+import { useModalOverlay } from "../hooks/useModalOverlay";
 import { SheetOpenContext } from "../hooks/usePressGuard";
 import { useScreenContextBridge } from "../hooks/useScreenContextBridge";
 import { SheetContent, type SheetContentProps } from "./SheetContent";
@@ -44,6 +45,7 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
   const insets = useSafeAreaInsets();
   const wrapInScreenContexts = useScreenContextBridge();
   useBackHandler(isVisible, onDismiss);
+  useModalOverlay(isVisible);
 
   // A layout effect runs before the portal updates, so the sheet slides away with its last content.
   useLayoutEffect(() => {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, spacing } from "../constants/theme";
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { useToastClearance } from "../hooks/useToast";
 import { AppText } from "./AppText";
 
@@ -16,7 +17,7 @@ export interface SheetContentProps {
   title: string;
   /** Replaces the title text. */
   header?: ReactNode;
-  /** Stays in view under the scrolling content. */
+  /** Stays in view under the scrolling content, except at large text sizes, where it would cover most of it. */
   footer?: ReactNode;
   /** Called on a swipe down, a tap outside or Back, and not when `isVisible` becomes false. Must hide the sheet. */
   onDismiss: () => void;
@@ -35,6 +36,7 @@ export function SheetContent({
   const bodyRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const reserveToastSpace = useToastClearance();
+  const isFooterPinned = !useIsLargeText() && Boolean(footer);
   useAnnouncement(title);
 
   // The keyboard shortens a tall sheet, which can leave the focused field under the footer.
@@ -53,7 +55,7 @@ export function SheetContent({
     reserveToastSpace(event);
   }
 
-  const bottomPadding = footer ? footerHeight + spacing.xs : insets.bottom + spacing.lg;
+  const bottomPadding = isFooterPinned ? footerHeight + spacing.xs : insets.bottom + spacing.lg;
   return (
     <View
       role="dialog"
@@ -70,16 +72,17 @@ export function SheetContent({
             </AppText>
           )}
           {children}
+          {!isFooterPinned && footer}
         </View>
       </BottomSheetScrollView>
-      {footer ? (
+      {isFooterPinned && (
         <View
           onLayout={handleFooterLayout}
           style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
         >
           {footer}
         </View>
-      ) : null}
+      )}
     </View>
   );
 }
