@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ResumableZoom, useTransformationState, useZoomCallbacks } from "react-native-zoom-toolkit";
 
-import { colors } from "../../constants/theme";
+import { colors, MIN_TOUCH_SIZE, spacing } from "../../constants/theme";
 import type { PixelSize } from "../../types/media";
 import type { Capture } from "../../types/records";
 import { CaptureBar } from "./CaptureBar";
@@ -57,8 +57,8 @@ export function FullScreenViewer({ sequence, onClose }: FullScreenViewerProps): 
               />
             )}
           />
-          {!isZoomed && <PagerButtons sequence={sequence} />}
         </View>
+        <View style={styles.footer}>{!isZoomed && <PagerButtons sequence={sequence} />}</View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -103,4 +103,5 @@ function ViewerPage(props: ViewerPageProps): ReactElement {
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.darkBackground },
   frame: { flex: 1 },
+  footer: { height: MIN_TOUCH_SIZE, marginHorizontal: spacing.xs },
 });

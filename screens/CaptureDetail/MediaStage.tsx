@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppIconButton } from "../../components/AppIconButton";
-import { colors, spacing } from "../../constants/theme";
+import { colors } from "../../constants/theme";
 import type { PixelSize } from "../../types/media";
 import { CaptureMedia, isZoomable } from "./CaptureMedia";
 import { CapturePager } from "./CapturePager";
@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
   stage: { backgroundColor: colors.darkBackground },
   expandButton: {
     position: "absolute",
-    right: spacing.xs,
-    bottom: spacing.xs,
+    right: 0,
+    bottom: 0,
     backgroundColor: colors.scrim,
   },
 });

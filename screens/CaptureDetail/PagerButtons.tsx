@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppIconButton } from "../../components/AppIconButton";
-import { colors, spacing } from "../../constants/theme";
+import { colors } from "../../constants/theme";
 import type { CaptureSequence } from "./useCaptureSequence";
 
 /** The alternative to swiping, for screen readers and gloves. Overlays the sides of its parent. */
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    paddingHorizontal: spacing.xs,
   },
   button: { backgroundColor: colors.scrim },
 });

@@ -51,7 +51,7 @@ export function HashExplanationSheet({
       <Topic
         icon="eye-off-outline"
         title="What it can’t show"
-        text="Who took the picture, whether the scene is what it seems, or whether the time, location and notes are right. It is kept on this phone, and no one else holds a copy until you send it."
+        text="Who took the picture, whether the scene is what it seems, or whether the time, location and notes are right. No outside party keeps a record of the fingerprint."
       />
       {capture.recovered && (
         <Topic

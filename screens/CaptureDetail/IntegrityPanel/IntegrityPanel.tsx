@@ -55,6 +55,8 @@ export function IntegrityPanel({ capture, status, onVerify, onCopyHash }: Integr
               <HashBlock label="Fingerprint now" sha256={capture.mismatchSha256} isMismatch />
             </>
           )}
+          {/* Directly under the hashes, so that it is in view with a mismatch on a small phone. */}
+          <Footnote text={INTEGRITY_DISCLAIMER} />
           <AppText variant="bodySmall" style={styles.scopeNotice}>
             {HASH_SCOPE_NOTICE}
           </AppText>
@@ -65,7 +67,6 @@ export function IntegrityPanel({ capture, status, onVerify, onCopyHash }: Integr
             onPress={() => setIsExplanationVisible(true)}
             style={styles.explanationButton}
           />
-          <Footnote text={INTEGRITY_DISCLAIMER} />
         </View>
         <HashExplanationSheet
           capture={capture}
@@ -82,7 +83,12 @@ const styles = StyleSheet.create({
   hashHeading: { flexDirection: "row", alignItems: "center" },
   hashTitles: { flex: 1 },
   copyButton: { marginRight: -spacing.md },
-  scopeNotice: { marginTop: spacing.xs },
+  scopeNotice: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   // The negative margins align the label with the paragraph and keep the full touch target.
   explanationButton: {
     alignSelf: "flex-start",
