@@ -39,9 +39,10 @@ function formatQuestion(captureCount: number, pairCount: number): string {
   return `Delete ${formatCount(captureCount, "capture")}${pairsText}?`;
 }
 
-function formatConsequence(captureCount: number): string {
+function formatConsequence(captureCount: number, pairCount: number): string {
   const subject = captureCount === 1 ? "The original and its details" : "The originals and their details";
-  return `${subject} will be erased from this phone. This can’t be undone.`;
+  const pairsText = pairCount > 0 ? " Paired photos that you aren’t deleting are kept." : "";
+  return `${subject} will be erased from this phone. This can’t be undone.${pairsText}`;
 }
 
 function formatOutcome(deletedCount: number, totalCount: number): string {
@@ -127,7 +128,7 @@ export function DeleteCapturesDialog({
       isDestructive
       icon="trash-can-outline"
       title={formatQuestion(totalCount, pairCount)}
-      message={formatConsequence(totalCount)}
+      message={formatConsequence(totalCount, pairCount)}
       confirmLabel="Delete"
       onConfirm={runDelete}
       onCancel={onClose}

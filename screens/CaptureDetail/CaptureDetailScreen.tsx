@@ -42,6 +42,11 @@ function CaptureDetailContent({ sequence }: { sequence: CaptureSequence }): Reac
   const panelOffsetRef = useRef(0);
   const [openAction, setOpenAction] = useState<OpenAction | null>(null);
 
+  // A delete can change the capture while its picture is scrolled out of view.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }, [capture.id, isMotionReduced]);
+
   /** Brings the hashes and the disclaimer into view. For a missing file the collapsing stage does that. */
   function revealPanel(result: VerifyResult): void {
     if (result === "missing") return;
