@@ -36,7 +36,7 @@ export interface CameraFeed {
   setPhoto(bytes: Uint8Array): void;
 }
 
-export async function loadScene(assetModule: number): Promise<Scene> {
+async function loadScene(assetModule: number): Promise<Scene> {
   const image = Object.assign(new Image(), { src: getAssetUrl(assetModule) });
   await new Promise((resolve, reject) => Object.assign(image, { onload: resolve, onerror: reject }));
   return { image, exactBytes: null };

@@ -5,8 +5,6 @@ import type { SiteName } from "./sampleSites";
 
 export interface SampleCapture {
   asset: number;
-  /** 0 to 1. A zoomed copy gives one asset a second, distinct photo. */
-  zoom?: number;
   preset?: PresetName;
   tag?: CaptureTag;
   note?: string;
@@ -43,7 +41,7 @@ export const PAST_VISITS: SampleVisit[] = [
         values: { Room: "Kitchen" },
         note: "Sink wall opened to the studs.",
       },
-      { asset: PHOTOS.kitchenBefore, zoom: 0.25, note: "Window header is sound. No rot at the sill." },
+      { asset: PHOTOS.kitchenBeforeDetail, note: "Window header is sound. No rot at the sill." },
     ],
   },
   {
@@ -52,7 +50,7 @@ export const PAST_VISITS: SampleVisit[] = [
     site: "bathroom",
     captures: [
       { asset: PHOTOS.bathroomBefore, tag: "before", note: "Condition at the start of work." },
-      { asset: PHOTOS.pipeManifold, zoom: 0.25, preset: "plumbing", note: "New shutoffs for Unit 4." },
+      { asset: PHOTOS.pipeManifoldDetail, preset: "plumbing", note: "New shutoffs for Unit 4." },
     ],
   },
   {
@@ -66,7 +64,7 @@ export const PAST_VISITS: SampleVisit[] = [
     startHour: 11,
     site: "framing",
     captures: [
-      { asset: PHOTOS.roofFraming, zoom: 0.25, values: { Level: "2" }, note: "Trusses at 24 in on center." },
+      { asset: PHOTOS.roofFramingDetail, values: { Level: "2" }, note: "Trusses at 24 in on center." },
       { asset: PHOTOS.roofFraming, values: { Level: "2" }, note: "Ready for the framing inspection." },
     ],
   },
@@ -89,8 +87,8 @@ export const PAST_VISITS: SampleVisit[] = [
     startHour: 15,
     site: null,
     captures: [
-      { asset: PHOTOS.brickWall, zoom: 0.3, note: "Brick to match for the Harper estimate." },
-      { asset: PHOTOS.breakerPanel, zoom: 0.3 },
+      { asset: PHOTOS.brickWallDetail, note: "Brick to match for the Harper estimate." },
+      { asset: PHOTOS.breakerPanelDetail },
     ],
   },
   {
@@ -98,7 +96,7 @@ export const PAST_VISITS: SampleVisit[] = [
     startHour: 14,
     site: "deck",
     captures: [
-      { asset: PHOTOS.deckAfter, zoom: 0.25, values: { Area: "Railing" } },
+      { asset: PHOTOS.deckAfterDetail, values: { Area: "Railing" } },
       {
         asset: PHOTOS.deckAfter,
         tag: "after",
@@ -117,7 +115,7 @@ export const TODAY_VISITS: SampleVisit[] = [
     startHour: 7,
     site: "bathroom",
     captures: [
-      { asset: PHOTOS.bathroomAfter, zoom: 0.25, note: "Grout sealed." },
+      { asset: PHOTOS.bathroomAfterDetail, note: "Grout sealed." },
       { asset: PHOTOS.bathroomAfter, tag: "after", preset: "walkthrough", pairTitle: "Shower and vanity" },
     ],
   },

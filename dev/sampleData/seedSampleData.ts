@@ -14,7 +14,6 @@ import { verifyCaptures } from "../../store/verifyThunks";
 import type { DeviceServices } from "../../types/device";
 import type { Capture } from "../../types/records";
 import { fetchAssetBytes } from "../browser/assetFiles";
-import { encodeScene, loadScene } from "../browser/cameraFeed";
 import type { Scenario } from "../scenarios";
 import { PAST_VISITS, type SampleCapture, type SampleVisit, TODAY_VISITS } from "./sampleCaptures";
 import { SAMPLE_VIDEO } from "./sampleMedia";
@@ -31,12 +30,6 @@ interface SeedContext {
   store: AppStore;
   device: DeviceServices;
   setNowMs(nowMs: number): void;
-}
-
-async function readSampleBytes({ asset, zoom }: SampleCapture): Promise<Uint8Array> {
-  if (zoom === undefined) return fetchAssetBytes(asset);
-  const scene = await loadScene(asset);
-  return encodeScene(scene, { facing: "back", zoom }, scene.image);
 }
 
 /** Early in the day, today's visits are compressed into the time that has passed since midnight. */
@@ -78,7 +71,7 @@ async function addCapture(context: SeedContext, { site }: SampleVisit, sample: S
   const { store, device } = context;
   const isVideo = sample.asset === SAMPLE_VIDEO;
   const cameraFileUri = `${device.camera.outputDirectory}sample.${isVideo ? "mp4" : "jpg"}`;
-  await device.fileStore.write(cameraFileUri, await readSampleBytes(sample));
+  await device.fileStore.write(cameraFileUri, await fetchAssetBytes(sample.asset));
 
   store.dispatch(settingsChanged({ activeProjectId: site, activePresetId: sample.preset ?? null }));
   const fix = site && createSiteFix(site, device.clock.getNowMs());
