@@ -7,6 +7,7 @@ import { colors, radii, spacing } from "../constants/theme";
 import { useBackHandler } from "../hooks/useBackHandler";
 import { useIsScreenFocused } from "../hooks/useIsScreenFocused";
 import { useModalOverlay } from "../hooks/useModalOverlay";
+import { usePortalContent } from "../hooks/usePortalContent";
 import { SheetOpenContext } from "../hooks/usePressGuard";
 import { useScreenContextBridge } from "../hooks/useScreenContextBridge";
 import { SheetContent, type SheetContentProps } from "./SheetContent";
@@ -44,10 +45,13 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
   const isOpenRef = useRef(false);
   const insets = useSafeAreaInsets();
   const wrapInScreenContexts = useScreenContextBridge();
+  const content = usePortalContent(
+    wrapInScreenContexts(<SheetContent {...contentProps} onDismiss={onDismiss} />),
+    isVisible,
+  );
   useBackHandler(isVisible, onDismiss);
   useModalOverlay(isVisible);
 
-  // A layout effect runs before the portal updates, so the sheet slides away with its last content.
   useLayoutEffect(() => {
     if (!isVisible) return;
     const modal = modalRef.current;
@@ -74,6 +78,8 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
       onDismiss={handleModalDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       accessible={false}
@@ -83,9 +89,7 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <SheetOpenContext value={isOpenRef}>
-        {wrapInScreenContexts(<SheetContent {...contentProps} onDismiss={onDismiss} />)}
-      </SheetOpenContext>
+      <SheetOpenContext value={isOpenRef}>{content}</SheetOpenContext>
     </BottomSheetModal>
   );
 }
