@@ -95,6 +95,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // React Navigation reads the route types from an empty interface in a global namespace.
+    files: ["navigation/routes.ts"],
+    rules: { "@typescript-eslint/no-namespace": "off", "@typescript-eslint/no-empty-object-type": "off" },
+  },
+  {
     files: PHONE_FILES,
     rules: {
       "no-restricted-globals": [
