@@ -29,7 +29,7 @@ export interface StampClock extends TimeParts {
   utcOffset: string;
 }
 
-export interface StampLine {
+interface StampLine {
   text: string;
   role: StampTextRole;
   /** Longer text ends in an ellipsis. The sum over all lines keeps the panel inside the photo. */

@@ -6,7 +6,7 @@ const REFERENCE_SIDE = 390;
 
 export type StampTextRole = "time" | "period" | "date" | "utcOffset" | "title" | "detail" | "notice";
 
-export interface StampTextStyle {
+interface StampTextStyle {
   fontName: FontName;
   fontSize: number;
   lineHeight: number;

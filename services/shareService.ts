@@ -22,7 +22,7 @@ export class InsufficientSpaceError extends Error {
   }
 }
 
-export interface SaveResult {
+interface SaveResult {
   savedFiles: StagedFile[];
   failedFiles: StagedFile[];
 }

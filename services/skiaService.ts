@@ -29,7 +29,7 @@ export interface SkiaScope {
   track<T extends SkiaObject>(object: T): T;
 }
 
-export interface ParagraphStyle {
+interface ParagraphStyle {
   fontName: FontName;
   fontSize: number;
   lineHeight: number;

@@ -28,7 +28,9 @@ export const screenStates: ScreenState[] = [
     steps: async (page) => {
       await openCaptureDetail(page);
       await openSheet(page, "Save");
-      await page.getByRole("radio", { name: "Original" }).click();
+      // `click` would scroll the page to reach a sheet that is still sliding in.
+      await page.getByRole("radio", { name: "Original" }).dispatchEvent("click");
+      await page.getByRole("radio", { name: "Original", checked: true }).waitFor();
     },
   },
   {
