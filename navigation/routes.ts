@@ -3,6 +3,11 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type RootStackParamList = {
   Camera: undefined;
   Library: undefined;
+  Projects: undefined;
+  /** A null `projectId` shows the captures that have no project. */
+  ProjectDetail: { projectId: string | null };
+  /** Without `projectId`, creates a project. */
+  ProjectEdit: { projectId?: string; activatesProject?: boolean };
   /** `captureIds` is the list to swipe through; the default is every capture. */
   CaptureDetail: { captureId: string; captureIds?: string[] };
 };
