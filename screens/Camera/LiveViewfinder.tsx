@@ -49,7 +49,7 @@ export function LiveViewfinder({ camera, isScreenFocused, isCapturing }: LiveVie
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           {isMounted && (
             <Viewfinder
-              ref={camera.setHandle}
+              ref={(handle) => camera.setHandle(handle)}
               mode="photo"
               facing={facing}
               flash={flash}

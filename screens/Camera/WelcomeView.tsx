@@ -28,7 +28,7 @@ export function WelcomeView({ onAllowCamera }: { onAllowCamera: () => void }): R
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
       <AppText role="heading" variant="display" color={colors.textOnDark}>
-        The camera for your job site
+        Your job-site camera
       </AppText>
       {FEATURES.map(({ icon, title, text }) => (
         <View key={title} style={styles.feature}>

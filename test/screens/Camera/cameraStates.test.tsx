@@ -17,7 +17,7 @@ describe("first launch", () => {
 
     await renderApp(device);
 
-    expect(screen.getByRole("heading", { name: "The camera for your job site" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Your job-site camera" })).toBeOnTheScreen();
     expect(screen.getByText(LOCAL_ONLY_TEXT)).toBeOnTheScreen();
     expect(request.mock.calls).toEqual([["camera"]]);
   });

@@ -101,7 +101,8 @@ test("pending saves do not hold up the camera, and the Library button shows them
   expect(screen.getByRole("button", { name: "Library" })).toHaveTextContent(/Saving…/);
   finishSaves();
   await findDetailsSheet();
-  expect(screen.queryByText("Saving…")).toBeNull();
+  await user.press(screen.getByRole("button", { name: "Skip" }));
+  expect(screen.getByRole("button", { name: "Library" })).not.toBeBusy();
 });
 
 test("a press before the camera is ready is kept until it is", async () => {
@@ -165,9 +166,9 @@ test("a failed camera call is reported until dismissed, and the next press works
   await pressShutter(user);
   expect(await screen.findByText("1 photo couldn’t be taken. Try again.")).toBeOnTheScreen();
   await user.press(screen.getByRole("button", { name: "Dismiss" }));
+  expect(screen.queryByText(/couldn’t be taken/)).toBeNull();
   await capturePhoto(user);
 
-  expect(screen.queryByText(/couldn’t be taken/)).toBeNull();
   expect(await readStoredCaptures(device)).toHaveLength(1);
 });
 
