@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-export const SAMPLE_PHOTO_NAME = /^Photo, .*Panel labeled and ready for inspection/;
+const SAMPLE_PHOTO_NAME = /^Photo, .*Panel labeled and ready for inspection/;
 export const SAMPLE_VIDEO_NAME = /^Video, /;
 
 export function getButton(page: Page, name: string) {
