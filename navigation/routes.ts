@@ -8,6 +8,9 @@ export type RootStackParamList = {
   ProjectDetail: { projectId: string | null };
   /** Without `projectId`, creates a project. */
   ProjectEdit: { projectId?: string; activatesProject?: boolean };
+  /** Without `presetId`, creates a preset. */
+  PresetEdit: { presetId?: string; activatesPreset?: boolean };
+  Settings: undefined;
   /** `captureIds` is the list to swipe through; the default is every capture. */
   CaptureDetail: { captureId: string; captureIds?: string[] };
 };
