@@ -1,7 +1,8 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type RootStackParamList = {
-  Camera: undefined;
+  /** With `beforeId`, takes the After photo of that capture over a reference overlay. */
+  Camera: { beforeId?: string } | undefined;
   Library: undefined;
   Projects: undefined;
   /** A null `projectId` shows the captures that have no project. */
