@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { isPresetAvailable } from "../domain/presetGroups";
 import type { Preset } from "../types/records";
 import { smallCollectionsLoaded } from "./loadActions";
 import { projectRemoved } from "./projectsSlice";
@@ -34,5 +35,5 @@ export function selectPresetById(state: RootState, id: string | null): Preset | 
 export function selectActivePreset(state: RootState): Preset | undefined {
   const { activePresetId, activeProjectId } = state.settings;
   const preset = selectPresetById(state, activePresetId);
-  return preset?.projectId === null || preset?.projectId === activeProjectId ? preset : undefined;
+  return preset && isPresetAvailable(preset, activeProjectId) ? preset : undefined;
 }
