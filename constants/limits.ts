@@ -14,3 +14,6 @@ export const MAX_IN_MEMORY_HASH_BYTES = 16 * 1024 * 1024;
 export const MAX_FILE_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PROJECT_NAME_LENGTH = 80;
+
+/** Videos do not count. */
+export const MAX_REPORT_PHOTO_COUNT = 200;
