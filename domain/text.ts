@@ -30,3 +30,18 @@ export function normalizeName(name: string): string {
 export function trimToNull(text: string | null): string | null {
   return text?.trim() || null;
 }
+
+/** Returns the form in which text is searched: `normalizeName`, without accents and with straight quotes. */
+export function normalizeSearchText(text: string): string {
+  return normalizeName(text)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .normalize("NFC")
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
+}
+
+/** Returns a message for the user if `text`, once trimmed, is longer than `maxLength`. */
+export function getLengthError(text: string, maxLength: number): string | null {
+  return text.trim().length > maxLength ? `Use ${maxLength} characters or fewer.` : null;
+}

@@ -110,3 +110,25 @@ export function editCaptures(ids: readonly string[], edit: CaptureEdit): AppThun
     }
   };
 }
+
+/**
+ * Regenerates the file names that a renamed project or preset has changed since `previousState`. This is not
+ * an edit of the captures' details, so `detailsEditedAt` stays.
+ */
+export function refreshFileNames(ids: readonly string[], previousState: RootState): AppThunk {
+  return (dispatch, getState, { nameIndex }) => {
+    const state = getState();
+    const renamedCaptures = selectCapturesByIds(state, ids)
+      .filter(
+        (capture) =>
+          selectExpandedName(state, capture, capture.seq) !==
+          selectExpandedName(previousState, capture, capture.seq),
+      )
+      .map((capture) => ({
+        ...capture,
+        fileName: regenerateFileName(state, nameIndex, capture),
+        revision: capture.revision + 1,
+      }));
+    if (renamedCaptures.length > 0) dispatch(capturesUpdated(renamedCaptures));
+  };
+}

@@ -1,0 +1,34 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { groupByProject } from "../domain/projectCaptures";
+import type { Capture, Project } from "../types/records";
+import { selectAllCaptures } from "./capturesSlice";
+import { selectProjects } from "./projectsSlice";
+import type { RootState } from "./types";
+
+const NO_CAPTURES: readonly Capture[] = [];
+
+const selectCapturesByProject = createSelector([selectAllCaptures], groupByProject);
+
+/** Newest first. A null `projectId` selects the captures with no project. */
+export function selectProjectCaptures(state: RootState, projectId: string | null): readonly Capture[] {
+  return selectCapturesByProject(state).get(projectId) ?? NO_CAPTURES;
+}
+
+/** Newest first. Returns a new array on every call; use it with `shallowEqual`. */
+export function selectProjectCaptureIds(state: RootState, projectId: string | null): string[] {
+  return selectProjectCaptures(state, projectId).map(({ id }) => id);
+}
+
+/** The active project first, then by the latest capture or, without one, by the time of creation. */
+export const selectSortedProjects = createSelector(
+  [selectProjects, selectCapturesByProject, (state: RootState) => state.settings.activeProjectId],
+  (projects, capturesByProject, activeProjectId): Project[] =>
+    projects
+      .map((project) => {
+        const lastUsedAt = capturesByProject.get(project.id)?.[0]?.takenAt ?? project.createdAt;
+        return { project, rank: project.id === activeProjectId ? Infinity : Date.parse(lastUsedAt) };
+      })
+      .sort((a, b) => b.rank - a.rank)
+      .map(({ project }) => project),
+);
