@@ -22,3 +22,4 @@ export const MAX_FIELD_VALUE_LENGTH = 200;
 export const MAX_FIELD_LABEL_LENGTH = 40;
 export const MAX_WORK_FIELD_COUNT = 20;
 export const MAX_CHOICE_COUNT = 30;
+export const MAX_PAIR_TITLE_LENGTH = 80;

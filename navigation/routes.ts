@@ -12,6 +12,11 @@ export type RootStackParamList = {
   /** Without `presetId`, creates a preset. */
   PresetEdit: { presetId?: string; activatesPreset?: boolean };
   Settings: undefined;
+  /**
+   * Opens a saved pair, or the given photos; an omitted photo is suggested. `projectId` limits the photos
+   * offered. With both IDs in any order, their saved pair, tags or times decide which is the Before.
+   */
+  Compare: { projectId?: string | null; beforeId?: string; afterId?: string; pairId?: string };
   /** `captureIds` is the list to swipe through; the default is every capture. */
   CaptureDetail: { captureId: string; captureIds?: string[] };
 };

@@ -30,3 +30,10 @@ export const selectPairs = createSelector(
   (pairs, captures): ComparePair[] =>
     pairs.filter(({ beforeId, afterId }) => beforeId in captures && afterId in captures),
 );
+
+/** Newest first. Returns a new array on every call; use it with `shallowEqual`. */
+export function selectProjectPairs(state: RootState, projectId: string | null): ComparePair[] {
+  return selectPairs(state)
+    .filter((pair) => pair.projectId === projectId)
+    .reverse();
+}
