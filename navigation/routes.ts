@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ExportType } from "../types/records";
+
 export type RootStackParamList = {
   /** With `beforeId`, takes the After photo of that capture over a reference overlay. */
   Camera: { beforeId?: string } | undefined;
@@ -12,6 +14,8 @@ export type RootStackParamList = {
   /** Without `presetId`, creates a preset. */
   PresetEdit: { presetId?: string; activatesPreset?: boolean };
   Settings: undefined;
+  /** Exports `captureIds` or, without them, every capture of `projectId` (null: those with no project). */
+  Export: { type: ExportType; projectId?: string | null; captureIds?: string[] };
   /**
    * Opens a saved pair, or the given photos; an omitted photo is suggested. `projectId` limits the photos
    * offered. With both IDs in any order, their saved pair, tags or times decide which is the Before.
