@@ -23,3 +23,6 @@ export const MAX_FIELD_LABEL_LENGTH = 40;
 export const MAX_WORK_FIELD_COUNT = 20;
 export const MAX_CHOICE_COUNT = 30;
 export const MAX_PAIR_TITLE_LENGTH = 80;
+export const MAX_TEMPLATE_LENGTH = 200;
+export const MAX_PRESET_NAME_LENGTH = 60;
+export const MAX_PRESET_CATEGORY_LENGTH = 40;
