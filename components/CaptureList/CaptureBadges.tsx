@@ -7,8 +7,14 @@ import { Badge } from "../Badge";
 import { TagBadge } from "../TagBadge";
 import { VERIFY_RESULT_STYLES } from "../verifyResultStyles";
 
+interface CaptureBadgesProps {
+  capture: Capture;
+  /** False over a thumbnail, whose own caption says that the file is missing. */
+  hasMissingBadge?: boolean;
+}
+
 /** The marks of a capture in a list: video duration, tag, and a mismatch or a missing file. */
-export function CaptureBadges({ capture }: { capture: Capture }): ReactElement {
+export function CaptureBadges({ capture, hasMissingBadge = true }: CaptureBadgesProps): ReactElement {
   const { kind, durationMs, tag, lastVerify } = capture;
   return (
     <>
@@ -20,7 +26,7 @@ export function CaptureBadges({ capture }: { capture: Capture }): ReactElement {
         />
       )}
       {tag && <TagBadge tag={tag} />}
-      {lastVerify && lastVerify !== "match" && (
+      {(lastVerify === "mismatch" || (lastVerify === "missing" && hasMissingBadge)) && (
         <Badge
           variant={lastVerify === "mismatch" ? "error" : "warning"}
           icon={VERIFY_RESULT_STYLES[lastVerify].icon}

@@ -1,19 +1,34 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { spacing } from "../../constants/theme";
+import { colors, spacing } from "../../constants/theme";
+import type { CaptureSelection } from "../../domain/captureSelection";
 import { groupByDay } from "../../domain/dayGroups";
 import { useAppStore } from "../../hooks/useAppStore";
 import { selectCapturesByIds } from "../../store/capturesSlice";
+import type { Capture, LibraryLayout } from "../../types/records";
+import { AppText } from "../AppText";
 import { DayHeading } from "./DayHeading";
-import { buildTimelineItems, type ListItem } from "./listItems";
+import { GridRow } from "./GridRow";
+import { buildListItems, type ListItem, type ListSection } from "./listItems";
 import { TimelineRow } from "./TimelineRow";
 
-interface CaptureListProps {
-  /** Newest first. Must keep its identity between renders, as must `onPressCapture`. */
+export interface SuggestedCaptures {
+  title: string;
   captureIds: readonly string[];
-  onPressCapture: (captureId: string) => void;
+}
+
+interface CaptureListProps {
+  /** Newest first. Must keep its identity between renders, as must `suggested` and `onPressCapture`. */
+  captureIds: readonly string[];
+  /** Members of `captureIds` that are listed first, in a section of their own. */
+  suggested?: SuggestedCaptures;
+  layout?: LibraryLayout;
+  /** A long press starts it. While it is active, a press selects instead of calling `onPressCapture`. */
+  selection?: CaptureSelection;
+  onPressCapture?: (captureId: string) => void;
   /** Scrolls with the list. */
   header?: ReactElement;
   /** Shown under the header when there are no captures. */
@@ -26,9 +41,21 @@ const MAINTAIN_POSITION = { disabled: true };
 const getItemKey = (item: ListItem): string => item.key;
 const getItemType = (item: ListItem): string => item.type;
 
+function buildSections(captures: readonly Capture[], suggested?: SuggestedCaptures): ListSection[] {
+  if (!suggested?.captureIds.length) return [{ title: null, groups: groupByDay(captures) }];
+  const suggestedIds = new Set(suggested.captureIds);
+  return [
+    { title: suggested.title, groups: groupByDay(captures.filter(({ id }) => suggestedIds.has(id))) },
+    { title: "Everything else", groups: groupByDay(captures.filter(({ id }) => !suggestedIds.has(id))) },
+  ];
+}
+
 /** A virtualized list of captures, grouped by day. */
 export function CaptureList({
   captureIds,
+  suggested,
+  layout = "timeline",
+  selection,
   onPressCapture,
   header,
   emptyState,
@@ -38,27 +65,42 @@ export function CaptureList({
 
   // `takenAt` never changes, so an edit or a verification renders its own row without regrouping the list.
   const items = useMemo(
-    () => buildTimelineItems(groupByDay(selectCapturesByIds(store.getState(), captureIds))),
-    [captureIds, store],
+    () => buildListItems(buildSections(selectCapturesByIds(store.getState(), captureIds), suggested), layout),
+    [captureIds, layout, store, suggested],
   );
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) =>
-      item.type === "day" ? (
-        <DayHeading group={item.group} />
-      ) : (
-        <TimelineRow
-          captureId={item.key}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-          onPress={onPressCapture}
-        />
-      ),
-    [onPressCapture],
+    ({ item }) => {
+      switch (item.type) {
+        case "section":
+          return (
+            <AppText role="heading" variant="title" color={colors.heading} style={styles.sectionTitle}>
+              {item.title}
+            </AppText>
+          );
+        case "day":
+          return <DayHeading group={item.group} selection={selection} />;
+        case "tiles":
+          return <GridRow captureIds={item.captureIds} selection={selection} onPress={onPressCapture} />;
+        case "row":
+          return (
+            <TimelineRow
+              captureId={item.key}
+              isFirst={item.isFirst}
+              isLast={item.isLast}
+              selection={selection}
+              onPress={onPressCapture}
+            />
+          );
+      }
+    },
+    [onPressCapture, selection],
   );
 
   return (
     <FlashList
+      // The measured heights of one layout do not apply to the other.
+      key={layout}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
@@ -67,7 +109,12 @@ export function CaptureList({
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sectionTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});

@@ -5,30 +5,26 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { RECOVERED_LABEL } from "../../domain/integrity";
 import { formatCoordinates } from "../../domain/location";
 import { formatTime } from "../../domain/timestamps";
-import { useAppSelector } from "../../hooks/useAppStore";
-import { selectCaptureById } from "../../store/capturesSlice";
-import { selectProjectById } from "../../store/projectsSlice";
-import { selectTimeFormat } from "../../store/settingsSlice";
 import { AppText } from "../AppText";
 import { CaptureThumbnail } from "../CaptureThumbnail";
 import { Icon, type IconName } from "../Icon";
 import { Touchable } from "../Touchable";
 import { CaptureBadges } from "./CaptureBadges";
-import { describeCapture, formatCaptureSummary } from "./captureDescription";
+import { formatCaptureSummary, formatFieldSummary } from "./captureDescription";
+import { SelectionMark } from "./SelectionMark";
+import { useCaptureItem, type CaptureItemProps } from "./useCaptureItem";
 
-interface TimelineRowProps {
-  captureId: string;
+interface TimelineRowProps extends CaptureItemProps {
   /** The rows of a day form one card, so its first and last rows draw the corners. */
   isFirst: boolean;
   isLast: boolean;
-  onPress: (captureId: string) => void;
 }
 
 function CaptionLine({ icon, text, color }: { icon: IconName; text: string; color: string }): ReactElement {
   return (
     <View style={styles.captionLine}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant="caption" color={color} style={styles.caption}>
+      <AppText variant="caption" color={color} numberOfLines={2} style={styles.caption}>
         {text}
       </AppText>
     </View>
@@ -36,23 +32,24 @@ function CaptionLine({ icon, text, color }: { icon: IconName; text: string; colo
 }
 
 export const TimelineRow = memo(function TimelineRow({
-  captureId,
   isFirst,
   isLast,
-  onPress,
+  ...itemProps
 }: TimelineRowProps): ReactElement | null {
-  const capture = useAppSelector((state) => selectCaptureById(state, captureId));
-  const projectName = useAppSelector(
-    (state) => selectProjectById(state, capture?.projectId ?? null)?.name ?? null,
-  );
-  const timeFormat = useAppSelector(selectTimeFormat);
-  if (!capture) return null;
+  const item = useCaptureItem(itemProps);
+  if (item === null) return null;
+  const { capture, projectName, timeFormat, isSelected, touchableProps } = item;
+  const fieldSummary = formatFieldSummary(capture);
 
   return (
     <Touchable
-      aria-label={describeCapture(capture, projectName, timeFormat)}
-      onPress={() => onPress(captureId)}
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      {...touchableProps}
+      style={[
+        styles.row,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+        isSelected && styles.selectedRow,
+      ]}
     >
       <CaptureThumbnail capture={capture} style={styles.thumbnail} />
       <View style={styles.texts}>
@@ -63,6 +60,9 @@ export const TimelineRow = memo(function TimelineRow({
         <AppText variant="bodySmall" numberOfLines={2}>
           {formatCaptureSummary(capture, projectName)}
         </AppText>
+        {fieldSummary !== "" && (
+          <CaptionLine icon="format-list-bulleted" text={fieldSummary} color={colors.secondaryText} />
+        )}
         <CaptionLine
           icon={capture.location ? "map-marker-outline" : "map-marker-off-outline"}
           text={formatCoordinates(capture.location)}
@@ -70,6 +70,7 @@ export const TimelineRow = memo(function TimelineRow({
         />
         {capture.recovered && <CaptionLine icon="history" text={RECOVERED_LABEL} color={colors.warning} />}
       </View>
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
     </Touchable>
   );
 });
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  selectedRow: { backgroundColor: colors.primaryContainer },
   thumbnail: { width: 76, height: 76 },
   texts: { flex: 1, gap: 2 },
   titleLine: {

@@ -1,13 +1,22 @@
 import { RECOVERED_LABEL, VERIFY_RESULT_LABELS } from "../../domain/integrity";
 import { formatCoordinates } from "../../domain/location";
+import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { formatDuration } from "../../domain/text";
 import { formatTime, type TimeFormat } from "../../domain/timestamps";
+import { listFieldEntries } from "../../domain/workFields";
 import type { Capture } from "../../types/records";
 import { TAG_LABELS } from "../TagBadge";
 
 /** "Kitchen Remodel · Sink in" */
 export function formatCaptureSummary(capture: Capture, projectName: string | null): string {
-  return [projectName ?? "No project", capture.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
+  return [projectName ?? NO_PROJECT_LABEL, capture.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
+}
+
+/** "Room: Kitchen · Circuit: 12" */
+export function formatFieldSummary(capture: Capture): string {
+  return listFieldEntries(capture)
+    .map(({ label, value }) => `${label}: ${value}`)
+    .join(" · ");
 }
 
 /** The accessible name of a capture in a list: "Photo, 9:41 AM, Before, Kitchen Remodel, Location unavailable". */
@@ -24,6 +33,7 @@ export function describeCapture(
     tag && TAG_LABELS[tag],
     lastVerify && lastVerify !== "match" && VERIFY_RESULT_LABELS[lastVerify],
     formatCaptureSummary(capture, projectName),
+    formatFieldSummary(capture),
     formatCoordinates(location),
     recovered && RECOVERED_LABEL,
   ]
