@@ -23,6 +23,8 @@ interface ProjectPickerSheetProps {
   isVisible: boolean;
   /** Null selects "No project"; undefined selects nothing. */
   selectedProjectId: string | null | undefined;
+  /** Otherwise an archived project is listed only if it is selected. */
+  includesArchived?: boolean;
   /** The caller hides the sheet. */
   onSelect: (projectId: string | null) => void;
   onDismiss: () => void;
@@ -68,13 +70,16 @@ function getHint(query: string, listedCount: number, archivedCount: number): str
 }
 
 /** Mounted only while the sheet is open, so that a closed picker does not group the library. */
-function ProjectOptions(selection: SelectionProps): ReactElement {
+function ProjectOptions({
+  includesArchived,
+  ...selection
+}: SelectionProps & Pick<ProjectPickerSheetProps, "includesArchived">): ReactElement {
   const projects = useAppSelector(selectSortedProjects);
   const [query, setQuery] = useState("");
   const [maxRowCount, setMaxRowCount] = useState(ROW_BATCH_SIZE);
   const matches = searchProjects(projects, query);
   const listedProjects = matches.filter(
-    ({ id, archived }) => !archived || id === selection.selectedProjectId,
+    ({ id, archived }) => includesArchived || !archived || id === selection.selectedProjectId,
   );
   const hint = getHint(query.trim(), listedProjects.length, matches.length - listedProjects.length);
 
@@ -117,7 +122,7 @@ export function ProjectPickerSheet({
   isVisible,
   onDismiss,
   onCreateProject,
-  ...selection
+  ...optionProps
 }: ProjectPickerSheetProps): ReactElement {
   return (
     <Sheet
@@ -130,7 +135,7 @@ export function ProjectPickerSheet({
         )
       }
     >
-      <ProjectOptions {...selection} />
+      <ProjectOptions {...optionProps} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { Capture, DateFormat, VerifyResult } from "../types/records";
-import { formatCount } from "./text";
-import { formatRelativeDay, getDay } from "./timestamps";
+import { formatCount, formatInteger } from "./text";
+import { formatDay, formatRelativeDay, getDay } from "./timestamps";
 
 export interface ProjectSummary {
   captureCount: number;
@@ -54,4 +54,22 @@ export function summarizeIntegrity(captures: readonly Capture[]): IntegritySumma
   }
   const [firstDay = null] = checkDays;
   return { counts, checkDay: checkDays.size === 1 ? firstDay : null };
+}
+
+/** "24 of 24 matched today", "2 of 24 need a look" or "19 of 24 matched, 5 not checked yet" */
+export function formatIntegritySummary(
+  { counts, checkDay }: IntegritySummary,
+  today: string,
+  dateFormat: DateFormat,
+): string {
+  const problemCount = counts.mismatch + counts.missing;
+  const total = formatInteger(counts.match + problemCount + counts.unchecked);
+  if (problemCount > 0)
+    return `${formatInteger(problemCount)} of ${total} ${problemCount === 1 ? "needs" : "need"} a look`;
+  if (counts.match === 0) return "Fingerprints not checked yet";
+
+  const matchText = `${formatInteger(counts.match)} of ${total} matched`;
+  if (counts.unchecked > 0) return `${matchText}, ${formatInteger(counts.unchecked)} not checked yet`;
+  if (checkDay === null) return `${matchText} when last checked`;
+  return `${matchText} ${checkDay === today ? "today" : `on ${formatDay(checkDay, dateFormat)}`}`;
 }

@@ -4,6 +4,9 @@ import type { ReactElement } from "react";
 import { CameraScreen } from "../screens/Camera/CameraScreen";
 import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
+import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
+import { ProjectEditScreen } from "../screens/Projects/ProjectEditScreen";
+import { ProjectsScreen } from "../screens/Projects/ProjectsScreen";
 import type { RootStackParamList } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -15,6 +18,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
+      <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
+      <Stack.Screen name="ArchivedProjects" component={ArchivedProjectsScreen} />
     </Stack.Navigator>
   );
 }

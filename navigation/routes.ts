@@ -7,6 +7,7 @@ export type RootStackParamList = {
   Camera: { beforeId?: string } | undefined;
   Library: undefined;
   Projects: undefined;
+  ArchivedProjects: undefined;
   /** A null `projectId` shows the captures that have no project. */
   ProjectDetail: { projectId: string | null };
   /** Without `projectId`, creates a project. */

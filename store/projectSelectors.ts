@@ -2,9 +2,18 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { groupByProject } from "../domain/projectCaptures";
 import type { Capture, Project } from "../types/records";
-import { selectAllCaptures } from "./capturesSlice";
+import { selectAllCaptures, selectCaptureById } from "./capturesSlice";
+import { selectPairs } from "./pairsSlice";
+import { selectPresets } from "./presetsSlice";
 import { selectProjects } from "./projectsSlice";
 import type { RootState } from "./types";
+
+export interface ProjectContents {
+  captureCount: number;
+  presetCount: number;
+  /** The pairs with at least one capture in the project. */
+  pairCount: number;
+}
 
 const NO_CAPTURES: readonly Capture[] = [];
 
@@ -32,3 +41,16 @@ export const selectSortedProjects = createSelector(
       .sort((a, b) => b.rank - a.rank)
       .map(({ project }) => project),
 );
+
+/** Returns a new object on every call; use it with `shallowEqual`. */
+export function selectProjectContents(state: RootState, projectId: string): ProjectContents {
+  const isInProject = (captureId: string): boolean =>
+    selectCaptureById(state, captureId)?.projectId === projectId;
+  return {
+    captureCount: selectProjectCaptures(state, projectId).length,
+    presetCount: selectPresets(state).filter((preset) => preset.projectId === projectId).length,
+    pairCount: selectPairs(state).filter(
+      ({ beforeId, afterId }) => isInProject(beforeId) || isInProject(afterId),
+    ).length,
+  };
+}

@@ -1,3 +1,4 @@
+import { isPresetAvailable } from "../domain/presetGroups";
 import type { ProjectValues } from "../domain/projects";
 import { trimToNull } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
@@ -31,7 +32,7 @@ export function activateProject(projectId: string | null): AppThunk {
     const { activeProjectId, activePresetId } = getState().settings;
     if (projectId === activeProjectId) return;
     const preset = selectPresetById(getState(), activePresetId);
-    const isPresetUsable = preset?.projectId === null || preset?.projectId === projectId;
+    const isPresetUsable = preset !== undefined && isPresetAvailable(preset, projectId);
     dispatch(
       settingsChanged({
         activeProjectId: projectId,
