@@ -70,6 +70,10 @@ export function getStampContent(
   return { clock: hasClock ? getClock(subject.takenAt, timeFormat) : null, lines };
 }
 
+export function isSameStamp(a: StampContent | null, b: StampContent | null): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
 function getClock(takenAt: string, timeFormat: TimeFormat): StampClock {
   return {
     ...getTimeParts(takenAt, timeFormat),

@@ -18,18 +18,30 @@ export interface LocationState {
   offReason: LocationOffReason | null;
 }
 
-/** Watches the location while `isActive`, and drops a fix once it is older than MAX_FIX_AGE_MS. */
-export function useLocationFix(isActive: boolean, permissionStatus: PermissionStatus | null): LocationState {
+/** `isAvailable` is false and `offReason` is null until the permission and the service have been checked. */
+export function useLocationAvailability(
+  isActive: boolean,
+  permissionStatus: PermissionStatus | null,
+): { isAvailable: boolean; offReason: LocationOffReason | null } {
   const isSettingOn = useAppSelector((state) => selectSettings(state).locationEnabled);
   const isAllowed = isSettingOn && permissionStatus === "granted";
   const isServiceEnabled = useIsServiceEnabled(isActive && isAllowed);
-  const fix = useWatchedFix(isActive && isAllowed && isServiceEnabled === true);
 
-  if (!isSettingOn) return { fix: null, offReason: "settingOff" };
-  if (permissionStatus === "undetermined") return { fix: null, offReason: "permissionUndetermined" };
-  if (permissionStatus === "denied") return { fix: null, offReason: "permissionDenied" };
-  if (isServiceEnabled === false) return { fix: null, offReason: "serviceOff" };
-  return { fix, offReason: null };
+  function getOffReason(): LocationOffReason | null {
+    if (!isSettingOn) return "settingOff";
+    if (permissionStatus === "undetermined") return "permissionUndetermined";
+    if (permissionStatus === "denied") return "permissionDenied";
+    return isServiceEnabled === false ? "serviceOff" : null;
+  }
+
+  return { isAvailable: isAllowed && isServiceEnabled === true, offReason: getOffReason() };
+}
+
+/** Watches the location while `isActive`, and drops a fix once it is older than MAX_FIX_AGE_MS. */
+export function useLocationFix(isActive: boolean, permissionStatus: PermissionStatus | null): LocationState {
+  const { isAvailable, offReason } = useLocationAvailability(isActive, permissionStatus);
+  const fix = useWatchedFix(isActive && isAvailable);
+  return { fix: offReason === null ? fix : null, offReason };
 }
 
 /** Polls, because Android's quick settings switch the service without sending the app to the background. */

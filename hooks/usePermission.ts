@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import type { PermissionName, PermissionStatus } from "../types/device";
 import { useDeviceServices } from "./useDeviceServices";
 import { useIsAppInForeground } from "./useIsAppInForeground";
+import { useIsScreenFocused } from "./useIsScreenFocused";
 
 export interface Permission {
   /** Null until the first check has finished. */
@@ -11,15 +12,17 @@ export interface Permission {
   request: () => void;
 }
 
-/** Checks again on each return to the foreground, because the user can change it in the system settings. */
+/** Checks again on each return to the app or the screen: the system settings or another screen can change it. */
 export function usePermission(name: PermissionName): Permission {
   const { permissions } = useDeviceServices();
   const isAppInForeground = useIsAppInForeground();
+  const isScreenFocused = useIsScreenFocused();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    if (isAppInForeground) permissions.getStatus(name).then(setStatus, () => setStatus("denied"));
-  }, [permissions, name, isAppInForeground]);
+    if (!isAppInForeground || !isScreenFocused) return;
+    permissions.getStatus(name).then(setStatus, () => setStatus("denied"));
+  }, [permissions, name, isAppInForeground, isScreenFocused]);
 
   const request = useCallback(() => {
     permissions.request(name).then(setStatus, () => setStatus("denied"));

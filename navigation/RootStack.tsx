@@ -7,6 +7,9 @@ import { LibraryScreen } from "../screens/Library/LibraryScreen";
 import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
 import { ProjectEditScreen } from "../screens/Projects/ProjectEditScreen";
 import { ProjectsScreen } from "../screens/Projects/ProjectsScreen";
+import { PresetEditScreen } from "../screens/Presets/PresetEditScreen";
+import { DefaultTemplateScreen } from "../screens/Settings/DefaultTemplateScreen";
+import { SettingsScreen } from "../screens/Settings/SettingsScreen";
 import type { RootStackParamList } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -21,6 +24,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Projects" component={ProjectsScreen} />
       <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
       <Stack.Screen name="ArchivedProjects" component={ArchivedProjectsScreen} />
+      <Stack.Screen name="PresetEdit" component={PresetEditScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DefaultTemplate" component={DefaultTemplateScreen} />
     </Stack.Navigator>
   );
 }

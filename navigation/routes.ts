@@ -15,6 +15,7 @@ export type RootStackParamList = {
   /** Without `presetId`, creates a preset. */
   PresetEdit: { presetId?: string; activatesPreset?: boolean };
   Settings: undefined;
+  DefaultTemplate: undefined;
   /** Exports `captureIds` or, without them, every capture of `projectId` (null: those with no project). */
   Export: { type: ExportType; projectId?: string | null; captureIds?: string[] };
   /**

@@ -22,6 +22,10 @@ export function getOriginalUri(
   return fileStore.documentDirectory + fileUri;
 }
 
-export function getThumbnailUri({ fileStore }: DeviceServices, captureId: string): string {
-  return `${fileStore.cacheDirectory}thumbnails/${captureId}.jpg`;
+export function getThumbnailDirectoryUri({ fileStore }: DeviceServices): string {
+  return `${fileStore.cacheDirectory}thumbnails/`;
+}
+
+export function getThumbnailUri(device: DeviceServices, captureId: string): string {
+  return `${getThumbnailDirectoryUri(device)}${captureId}.jpg`;
 }

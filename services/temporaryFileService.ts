@@ -3,7 +3,7 @@ import type { DeviceServices } from "../types/device";
 /** An app that received a shared file may still be reading it this long afterwards. */
 const RETENTION_MS = 60 * 60 * 1000;
 
-function getTemporaryRootUri({ fileStore }: DeviceServices): string {
+export function getTemporaryRootUri({ fileStore }: DeviceServices): string {
   return `${fileStore.cacheDirectory}temporary/`;
 }
 

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from "react";
 
 import { StampOverlay } from "../../components/StampOverlay";
-import { getStampContent, type StampContent } from "../../domain/stamp";
+import { getStampContent, isSameStamp, type StampContent } from "../../domain/stamp";
 import { createTimestamp } from "../../domain/timestamps";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
@@ -43,10 +43,6 @@ function selectNextStamp(
     selectSettings(state).stampFields,
     selectTimeFormat(state),
   );
-}
-
-function isSameStamp(a: StampContent | null, b: StampContent | null): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
 }
 
 interface LiveStampProps {
