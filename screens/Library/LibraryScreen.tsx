@@ -1,77 +1,115 @@
 import { useCallback, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppButton } from "../../components/AppButton";
 import { CaptureList } from "../../components/CaptureList/CaptureList";
-import { Chip } from "../../components/Chip";
+import { CaptureSelectionActions } from "../../components/CaptureSelectionBar/CaptureSelectionActions";
+import { CaptureSelectionBar } from "../../components/CaptureSelectionBar/CaptureSelectionBar";
 import { EmptyState } from "../../components/EmptyState";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { Screen } from "../../components/Screen";
-import { ScreenBar } from "../../components/ScreenBar";
 import { VerificationDialogs } from "../../components/VerificationDialogs";
-import { spacing } from "../../constants/theme";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useBatchVerification } from "../../hooks/useBatchVerification";
-import { useProblemFilter } from "../../hooks/useProblemFilter";
+import { useCaptureSelection } from "../../hooks/useCaptureSelection";
+import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import type { RootScreenProps } from "../../navigation/routes";
 import { selectCaptureIds } from "../../store/capturesSlice";
 import { selectLoadStatus } from "../../store/sessionSlice";
+import { selectSettings } from "../../store/settingsSlice";
+import { FilterChips } from "./FilterChips";
+import { LibraryActions } from "./LibraryActions";
+import { MediaTabs } from "./MediaTabs";
+import { SearchField } from "./SearchField";
+import { useLibraryFilters } from "./useLibraryFilters";
 
 export function LibraryScreen({ navigation }: RootScreenProps<"Library">): ReactElement {
   const isLoaded = useAppSelector(selectLoadStatus) === "ready";
-  const captureIds = useAppSelector(selectCaptureIds);
-  const problemFilter = useProblemFilter(captureIds);
+  const layout = useAppSelector((state) => selectSettings(state).libraryLayout);
+  const captureIds = useFocusedSelector(selectCaptureIds);
+  const filters = useLibraryFilters(captureIds);
+  const { filter, query, setQuery, visibleIds } = filters;
+  const selection = useCaptureSelection(visibleIds);
   const verification = useBatchVerification();
   const hasCaptures = isLoaded && captureIds.length > 0;
 
-  const filteredIds = problemFilter.isActive ? problemFilter.visibleIds : undefined;
+  const filteredIds = visibleIds === captureIds ? undefined : visibleIds;
   const openCapture = useCallback(
     (captureId: string) => navigation.navigate("CaptureDetail", { captureId, captureIds: filteredIds }),
     [navigation, filteredIds],
   );
 
   function verifyAll(): Promise<void> {
-    problemFilter.clear();
+    filters.clearProblems();
     return verification.start(captureIds);
   }
 
-  return (
-    <Screen>
-      <ScreenBar
-        title="Library"
-        actions={
-          hasCaptures && (
-            <AppButton label="Verify all" icon="shield-search" variant="text" isCompact onPress={verifyAll} />
-          )
-        }
-      />
-      {!isLoaded && <ListSkeleton label="Loading captures" />}
-      {isLoaded && !hasCaptures && (
+  function renderContent(): ReactElement {
+    if (!isLoaded) return <ListSkeleton label="Loading captures" />;
+    if (!hasCaptures) {
+      return (
         <EmptyState
           icon="image-multiple-outline"
           title="No captures yet"
           message="Photos and videos you take appear here, sorted by day."
           action={{ label: "Open camera", icon: "camera-outline", onPress: () => navigation.popTo("Camera") }}
         />
-      )}
-      {problemFilter.isActive && (
-        <View style={styles.chips}>
-          <Chip label="Needs a look" trailing="remove" isSelected onPress={problemFilter.clear} />
-        </View>
-      )}
-      {hasCaptures && (
-        <CaptureList
-          // A changed filter starts at the top of its list.
-          key={String(problemFilter.isActive)}
-          captureIds={problemFilter.visibleIds}
-          onPressCapture={openCapture}
+      );
+    }
+    if (visibleIds.length === 0) {
+      return (
+        <EmptyState
+          icon="image-search-outline"
+          title="No matches"
+          message={
+            query?.trim()
+              ? "Check the spelling, or try fewer words or filters."
+              : "No capture fits all of these filters."
+          }
+          action={{
+            label: query?.trim() ? "Clear search and filters" : "Clear filters",
+            onPress: filters.clearAll,
+          }}
         />
-      )}
-      <VerificationDialogs verification={verification} onShowProblems={problemFilter.showProblems} />
+      );
+    }
+    return (
+      <CaptureList
+        // Changed criteria start at the top of their list.
+        key={filters.criteriaKey}
+        captureIds={visibleIds}
+        layout={layout}
+        selection={selection}
+        onPressCapture={openCapture}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <CaptureSelectionBar
+        title="Library"
+        selection={selection}
+        onShowProblems={filters.showProblems}
+        actions={
+          hasCaptures && (
+            <LibraryActions
+              layout={layout}
+              isSearchOpen={query !== null}
+              onToggleSearch={() => setQuery(query === null ? "" : null)}
+              onSelect={selection.start}
+              onVerifyAll={verifyAll}
+            />
+          )
+        }
+      >
+        {hasCaptures && query !== null && <SearchField query={query} onChange={setQuery} />}
+        {hasCaptures && (
+          <MediaTabs selectedKind={filter.kind} onSelect={(kind) => filters.changeFilter({ kind })} />
+        )}
+      </CaptureSelectionBar>
+      {hasCaptures && <FilterChips filters={filters} />}
+      {renderContent()}
+      <CaptureSelectionActions selection={selection} />
+      <VerificationDialogs verification={verification} onShowProblems={filters.showProblems} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

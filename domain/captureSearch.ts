@@ -1,0 +1,50 @@
+import type { Capture, Preset, Project } from "../types/records";
+import { normalizeSearchText } from "./text";
+
+/** A shorter word would match unrelated hashes by chance. */
+const MIN_HASH_PREFIX_LENGTH = 4;
+
+/** Returns the captures that match every word of `query`, in their order. */
+export type CaptureSearch = (captures: readonly Capture[], query: string) => readonly Capture[];
+
+/** Numbers are stored with a decimal point, so "1,5" also has to find "1.5". */
+function replaceDecimalComma(word: string): string {
+  return word.replace(/(\d),(\d)/, "$1.$2");
+}
+
+/**
+ * Searches the note, field values, project, preset and file name, and the start of the hash. The returned
+ * function normalizes each record once, so keep it for as long as `projects` and `presets` are unchanged.
+ */
+export function createCaptureSearch(projects: readonly Project[], presets: readonly Preset[]): CaptureSearch {
+  const namesById = new Map<string | null, string>(
+    [...projects, ...presets].map(({ id, name }) => [id, name]),
+  );
+  const textsByCapture = new WeakMap<Capture, string>();
+
+  function getSearchText(capture: Capture): string {
+    const cachedText = textsByCapture.get(capture);
+    if (cachedText !== undefined) return cachedText;
+    const { note, fieldValues, projectId, presetId, presetName, fileName } = capture;
+    const names = [namesById.get(projectId), namesById.get(presetId) ?? presetName];
+    const text = normalizeSearchText([note, ...Object.values(fieldValues), ...names, fileName].join(" "));
+    textsByCapture.set(capture, text);
+    return text;
+  }
+
+  function filterByWord(captures: readonly Capture[], word: string): readonly Capture[] {
+    const numberWord = replaceDecimalComma(word);
+    const canBeHash = word.length >= MIN_HASH_PREFIX_LENGTH && /^[0-9a-f]+$/.test(word);
+    return captures.filter((capture) => {
+      const text = getSearchText(capture);
+      return (
+        text.includes(word) ||
+        (numberWord !== word && text.includes(numberWord)) ||
+        (canBeHash && capture.sha256.startsWith(word))
+      );
+    });
+  }
+
+  return (captures, query) =>
+    normalizeSearchText(query).split(" ").filter(Boolean).reduce(filterByWord, captures);
+}
