@@ -12,6 +12,15 @@ interface SwitchRowProps extends Pick<
   onValueChange: (value: boolean) => unknown;
 }
 
+/** Decorative: the enclosing control has the switch role. */
+export function SwitchTrack({ value }: { value: boolean }): ReactElement {
+  return (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
 /** The whole row is the switch, so the track is drawn rather than nested as a second control. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   return (
@@ -20,11 +29,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       role="switch"
       isChecked={value}
       onPress={() => onValueChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={styles.thumb} />
-        </View>
-      }
+      trailing={<SwitchTrack value={value} />}
     />
   );
 }

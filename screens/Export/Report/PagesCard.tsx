@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
+import { Notice } from "../../../components/Notice";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { spacing } from "../../../constants/theme";
+import { listReportPairs, listUnpairedPhotos } from "../../../domain/report/selection";
+import { formatCount } from "../../../domain/text";
+import { useAppSelector } from "../../../hooks/useAppStore";
+import { selectPairs } from "../../../store/pairsSlice";
+import { selectSettings } from "../../../store/settingsSlice";
+import type { Capture } from "../../../types/records";
+import type { ReportOptions } from "../../../types/report";
+
+interface PagesCardProps {
+  options: ReportOptions;
+  onChange: (changes: Partial<ReportOptions>) => void;
+  captures: readonly Capture[];
+  projectId: string | null;
+}
+
+const PAPER_OPTIONS = [
+  { value: "letter", label: "Letter" },
+  { value: "a4", label: "A4" },
+] as const;
+
+function formatUnpairedHint(photoCount: number): string {
+  const verb = photoCount === 1 ? "has" : "have";
+  return `${formatCount(photoCount, "photo")} tagged Before or After ${verb} no pair. Only saved pairs appear side by side.`;
+}
+
+export function PagesCard({ options, onChange, captures, projectId }: PagesCardProps): ReactElement {
+  const navigation = useNavigation();
+  const hasLocation = useAppSelector((state) => selectSettings(state).stampFields.includes("location"));
+  const pairs = useAppSelector(selectPairs);
+  const pairCount = useMemo(() => listReportPairs(pairs, captures).length, [pairs, captures]);
+  const unpairedPhotos = useMemo(() => listUnpairedPhotos(pairs, captures), [pairs, captures]);
+
+  function openCompare(): void {
+    navigation.navigate("Compare", {
+      projectId: projectId ?? undefined,
+      beforeId: unpairedPhotos.find(({ tag }) => tag === "before")?.id,
+      afterId: unpairedPhotos.find(({ tag }) => tag === "after")?.id,
+    });
+  }
+
+  return (
+    <Card title="Pages">
+      <SwitchRow
+        title="Details with each photo"
+        subtitle={hasLocation ? "Time, location, work fields, note" : "Time, work fields, note"}
+        value={options.hasDetails}
+        onValueChange={(hasDetails) => onChange({ hasDetails })}
+      />
+      <View>
+        <SwitchRow
+          title="Before/After pairs"
+          subtitle={pairCount > 0 ? formatCount(pairCount, "pair") : "None among these photos"}
+          value={options.hasPairs}
+          onValueChange={(hasPairs) => onChange({ hasPairs })}
+        />
+        {options.hasPairs && unpairedPhotos.length > 0 && (
+          <Notice
+            message={formatUnpairedHint(unpairedPhotos.length)}
+            action={{ label: "Make a pair", onPress: openCompare }}
+            style={styles.hint}
+          />
+        )}
+      </View>
+      <ListRow
+        title="Paper"
+        trailing={
+          <SegmentedControl
+            label="Paper"
+            options={PAPER_OPTIONS}
+            value={options.paper}
+            onChange={(paper) => onChange({ paper })}
+            style={styles.paperControl}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  paperControl: { width: "60%" },
+});

@@ -1,0 +1,63 @@
+import pLimit from "p-limit";
+
+import { PAPER_SIZES } from "../domain/report/paper";
+import { layOutReport, renderReportHtml } from "../domain/report/reportHtml";
+import type { DeviceServices } from "../types/device";
+import type { Report, ReportFonts } from "../types/report";
+import { attempt } from "./tasks";
+import { createTemporaryDirectoryUri } from "./temporaryFileService";
+
+/** Concurrent jobs hang the printer, and a cancelled job runs on until it ends or the printer times out. */
+const limitPrintJobs = pLimit(1);
+
+export function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error("The report's signal was aborted");
+}
+
+function waitForAbort(signal: AbortSignal | undefined): Promise<void> {
+  return new Promise((resolve) => signal?.addEventListener("abort", () => resolve()));
+}
+
+async function readFonts({ fontFiles }: DeviceServices): Promise<ReportFonts> {
+  return {
+    regular: await fontFiles.readBase64("regular"),
+    semiBold: await fontFiles.readBase64("semiBold"),
+    mono: await fontFiles.readBase64("mono"),
+  };
+}
+
+/**
+ * Writes the PDF to `destinationUri` and resolves with its page count. The printer cannot be cancelled: on
+ * abort this rejects at once, and the job's file is removed when it appears.
+ */
+export async function printReport(
+  device: DeviceServices,
+  report: Report,
+  destinationUri: string,
+  signal: AbortSignal | undefined,
+): Promise<number> {
+  const { fileStore, printer } = device;
+  const pages = layOutReport(report);
+  const html = renderReportHtml(pages, report.options, await readFonts(device));
+  const directoryUri = createTemporaryDirectoryUri(device);
+  const printedUri = `${directoryUri}report.pdf`;
+  assertNotAborted(signal);
+
+  const printing = limitPrintJobs(async () => {
+    try {
+      assertNotAborted(signal);
+      await printer.printToFile(html, PAPER_SIZES[report.options.paper], printedUri);
+      assertNotAborted(signal);
+      await fileStore.move(printedUri, destinationUri);
+      assertNotAborted(signal);
+    } catch (error) {
+      await attempt(fileStore.remove(destinationUri));
+      throw error;
+    } finally {
+      await attempt(fileStore.remove(directoryUri));
+    }
+  });
+  await Promise.race([printing, waitForAbort(signal)]);
+  assertNotAborted(signal);
+  return pages.length;
+}
