@@ -18,7 +18,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Camera" component={CameraScreen} />
+      {/* The swipe back would compete with the opacity slider of the After photo. */}
+      <Stack.Screen name="Camera" component={CameraScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />

@@ -138,7 +138,10 @@ export type DateFormat = "MMM d, yyyy" | "d MMM yyyy" | "MM/dd/yyyy" | "dd/MM/yy
 
 export type LibraryLayout = "timeline" | "grid";
 
-/** "Keep for the next photos": applies only while the active project and the day are the same. */
+/**
+ * "Keep for the next photos": applies only while the active project and the day are the same. A field that the
+ * user emptied is kept as an empty value, which overrides its default.
+ */
 export interface KeptDetails extends LabeledValues {
   tag: CaptureTag | null;
   projectId: string | null;

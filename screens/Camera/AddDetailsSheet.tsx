@@ -3,16 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
 import { AppText } from "../../components/AppText";
-import { ButtonRow } from "../../components/ButtonRow";
-import { CaptureDetailsForm, getDetailsValues, toCaptureEdit } from "../../components/CaptureDetailsForm";
+import { CaptureDetailsForm } from "../../components/CaptureDetailsForm";
 import { CaptureThumbnail } from "../../components/CaptureThumbnail";
 import { Icon } from "../../components/Icon";
-import { Sheet } from "../../components/Sheet";
+import { SwitchRow } from "../../components/SwitchRow";
 import { colors, spacing } from "../../constants/theme";
+import { getKeptValues } from "../../domain/captureDetails";
 import { getShortHash } from "../../domain/integrity";
-import { useAppDispatch } from "../../hooks/useAppStore";
+import { getToday } from "../../domain/timestamps";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useDetailsForm, type DetailsEdit } from "../../hooks/useDetailsForm";
+import { useDeviceServices } from "../../hooks/useDeviceServices";
+import { useToast } from "../../hooks/useToast";
 import { editCaptures } from "../../store/editThunks";
+import { selectSettings, settingsChanged } from "../../store/settingsSlice";
 import type { Capture } from "../../types/records";
+import { DetailsSheet } from "./DetailsSheet";
 
 const TITLE = "Add details";
 
@@ -46,28 +52,57 @@ interface AddDetailsSheetProps {
 /** Open while mounted. Only Skip discards what was typed; a swipe down or Back saves it. */
 export function AddDetailsSheet({ capture, onClose }: AddDetailsSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [values, setValues] = useState(() => getDetailsValues(capture));
+  const { clock } = useDeviceServices();
+  const showToast = useToast();
+  const { projectId } = capture;
+  const form = useDetailsForm(capture, projectId);
+  const [shouldKeepDetails, setShouldKeepDetails] = useState(false);
+  // Kept details belong to the active project, which can have changed since the press.
+  const canKeepDetails = useAppSelector((state) => selectSettings(state).activeProjectId === projectId);
 
-  function saveAndClose(): void {
-    dispatch(editCaptures([capture.id], toCaptureEdit(values)));
+  function saveDetails(edit: DetailsEdit): void {
+    dispatch(editCaptures([capture.id], edit));
+    if (shouldKeepDetails) {
+      const keptDetails = {
+        ...getKeptValues(capture, edit.fields),
+        tag: edit.tag,
+        projectId,
+        day: getToday(clock),
+      };
+      dispatch(settingsChanged({ keptDetails }));
+    }
     onClose();
   }
 
+  function saveAndStopAsking(): void {
+    const edit = form.validate();
+    if (edit === null) return;
+    saveDetails(edit);
+    dispatch(settingsChanged({ askForDetails: false }));
+    showToast("You can turn “Ask for details” back on in Settings.");
+  }
+
   return (
-    <Sheet
-      isVisible
+    <DetailsSheet
       title={TITLE}
       header={<SavedCaptureSummary capture={capture} />}
-      onDismiss={saveAndClose}
-      footer={
-        <ButtonRow>
-          <AppButton label="Skip" variant="tonal" onPress={onClose} />
-          <AppButton label="Save details" onPress={saveAndClose} />
-        </ButtonRow>
-      }
+      form={form}
+      secondaryAction={{ label: "Skip", onPress: onClose }}
+      onSave={saveDetails}
     >
-      <CaptureDetailsForm values={values} onChange={setValues} />
-    </Sheet>
+      <CaptureDetailsForm form={form} />
+      <View>
+        {canKeepDetails && (
+          <SwitchRow
+            isFlush
+            title="Keep for the next photos"
+            value={shouldKeepDetails}
+            onValueChange={setShouldKeepDetails}
+          />
+        )}
+        <AppButton label="Don’t ask each time" variant="text" isCompact onPress={saveAndStopAsking} />
+      </View>
+    </DetailsSheet>
   );
 }
 

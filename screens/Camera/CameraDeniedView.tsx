@@ -34,6 +34,12 @@ export function CameraDeniedView(): ReactElement {
           label="Library"
           onPress={() => navigation.navigate("Library")}
         />
+        <Chip
+          appearance="dark"
+          icon="folder-multiple-outline"
+          label="Projects"
+          onPress={() => navigation.navigate("Projects")}
+        />
       </View>
     </>
   );

@@ -1,52 +1,30 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Notice } from "../../components/Notice";
 import { LOW_FREE_SPACE_BYTES } from "../../constants/limits";
-import { LOCAL_ONLY_NOTICE } from "../../constants/messages";
 import { MIN_TOUCH_SIZE, spacing } from "../../constants/theme";
-import { formatByteSize, formatCount } from "../../domain/text";
+import { formatByteSize } from "../../domain/text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import type { CaptureFailures } from "./useCaptureSaving";
-
-function describeFailures({ notTakenCount, notSavedCount }: CaptureFailures): string {
-  const sentences: string[] = [];
-  if (notTakenCount > 0)
-    sentences.push(`${formatCount(notTakenCount, "photo")} couldn’t be taken. Try again.`);
-  if (notSavedCount > 0) {
-    sentences.push(
-      `${formatCount(notSavedCount, "photo")} couldn’t be saved. Chalkline will try to recover ${notSavedCount === 1 ? "it" : "them"} the next time it starts.`,
-    );
-  }
-  return sentences.join(" ");
-}
+import { describeFailures } from "./captureFailures";
+import type { CaptureSession } from "./useCaptureSession";
 
 function describeStorage(freeSpaceBytes: number | null, isStorageFull: boolean): string {
   if (freeSpaceBytes === null || freeSpaceBytes >= LOW_FREE_SPACE_BYTES) return "";
   const size = formatByteSize(freeSpaceBytes);
   return isStorageFull
-    ? `Storage is full: ${size} left. Free up space on this phone to take photos.`
+    ? `Storage is full: ${size} left. Free up space on this phone to take photos or videos.`
     : `Storage is low: ${size} left`;
 }
 
 interface CameraNoticesProps {
-  isFirstLaunch: boolean;
-  freeSpaceBytes: number | null;
-  isStorageFull: boolean;
-  failures: CaptureFailures;
-  onDismissFailures: () => void;
+  session: CaptureSession;
+  children: ReactNode;
 }
 
 /** The messages over the viewfinder. A failure stays until it is dismissed, because a toast is easy to miss. */
-export function CameraNotices({
-  isFirstLaunch,
-  freeSpaceBytes,
-  isStorageFull,
-  failures,
-  onDismissFailures,
-}: CameraNoticesProps): ReactElement {
-  // The system prompts cover the welcome screen, so its warning is repeated until the user has read it.
-  const [isLocalOnlyVisible, setIsLocalOnlyVisible] = useState(isFirstLaunch);
+export function CameraNotices({ session, children }: CameraNoticesProps): ReactElement {
+  const { failures, clearFailures, freeSpaceBytes, isStorageFull } = session;
   const failureMessage = describeFailures(failures);
   const storageMessage = describeStorage(freeSpaceBytes, isStorageFull);
   useAnnouncement(failureMessage);
@@ -55,22 +33,12 @@ export function CameraNotices({
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
       {failureMessage !== "" && (
-        <Notice
-          tone="error"
-          message={failureMessage}
-          action={{ label: "Dismiss", onPress: onDismissFailures }}
-        />
+        <Notice tone="error" message={failureMessage} action={{ label: "Dismiss", onPress: clearFailures }} />
       )}
       {storageMessage !== "" && (
         <Notice tone={isStorageFull ? "error" : "warning"} message={storageMessage} />
       )}
-      {isLocalOnlyVisible && (
-        <Notice
-          icon="cellphone-lock"
-          message={LOCAL_ONLY_NOTICE}
-          action={{ label: "Got it", onPress: () => setIsLocalOnlyVisible(false) }}
-        />
-      )}
+      {children}
     </ScrollView>
   );
 }

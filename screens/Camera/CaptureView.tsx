@@ -1,89 +1,100 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useRef, useState, useSyncExternalStore, type ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useRef, useState, type ReactElement } from "react";
 
-import { MAX_QUEUED_PRESS_COUNT, MIN_FREE_SPACE_BYTES } from "../../constants/limits";
-import { useAppDispatch } from "../../hooks/useAppStore";
+import { MAX_QUEUED_PRESS_COUNT } from "../../constants/limits";
+import { getDay } from "../../domain/timestamps";
+import { useAppStore } from "../../hooks/useAppStore";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
-import { useFreeSpace } from "../../hooks/useFreeSpace";
-import { useIsAppInForeground } from "../../hooks/useIsAppInForeground";
-import { createDraft } from "../../store/captureThunks";
+import { selectKeptDetails } from "../../store/captureThunks";
+import { selectSettings } from "../../store/settingsSlice";
+import type { RootState } from "../../store/types";
+import type { Capture, CaptureKind } from "../../types/records";
 import { AddDetailsSheet } from "./AddDetailsSheet";
 import { CameraBottomBar } from "./CameraBottomBar";
-import { createCameraController } from "./cameraController";
-import { CameraFailedView } from "./CameraFailedView";
-import { CameraNotices } from "./CameraNotices";
-import { LibraryButton } from "./LibraryButton";
-import { LiveOverlay, type LiveOverlayHandle } from "./LiveOverlay";
-import { LiveViewfinder } from "./LiveViewfinder";
+import { CameraStage, type CameraStageHandle } from "./CameraStage";
+import { ContextTopBar } from "./CameraTopBar";
+import { KeptDetailsChip } from "./KeptDetailsChip";
+import { LocalOnlyNotice } from "./LocalOnlyNotice";
+import { ModeToggle } from "./ModeToggle";
+import { LibraryButton, ProjectsButton } from "./NavigationButtons";
+import { RecordingStatus } from "./RecordingStatus";
 import { ShutterButton } from "./ShutterButton";
-import { ShutterFlash, type ShutterFlashHandle } from "./ShutterFlash";
-import { useCaptureSaving } from "./useCaptureSaving";
-import { usePressQueue } from "./usePressQueue";
-import { ViewfinderFrame } from "./ViewfinderFrame";
+import { useCaptureSession } from "./useCaptureSession";
+import { useRecording } from "./useRecording";
+import { useVideoAudio } from "./useVideoAudio";
+import { InterruptionNotice, VideoModeNotices } from "./VideoNotices";
 
-/** The camera screen once the camera permission is granted. */
+function selectShouldAskForDetails(state: RootState, capture: Capture): boolean {
+  return selectSettings(state).askForDetails && selectKeptDetails(state, getDay(capture.takenAt)) === null;
+}
+
+/** The home screen once the camera permission is granted. */
 export function CaptureView({ isFirstLaunch }: { isFirstLaunch: boolean }): ReactElement {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const navigation = useNavigation();
   const { haptics } = useDeviceServices();
-  const isFocused = useIsFocused();
-  const isActive = useIsAppInForeground() && isFocused;
-  const [camera] = useState(createCameraController);
-  const hasCameraFailed = useSyncExternalStore(camera.subscribe, () => camera.getStatus() === "failed");
-  const { freeSpaceBytes, refreshFreeSpace } = useFreeSpace(isActive);
-  const { queuedCount, isQueueFull, trackCameraCall } = usePressQueue();
-  const saving = useCaptureSaving(refreshFreeSpace);
-  const overlayRef = useRef<LiveOverlayHandle>(null);
-  const flashRef = useRef<ShutterFlashHandle>(null);
-  const isStorageFull = freeSpaceBytes !== null && freeSpaceBytes < MIN_FREE_SPACE_BYTES;
+  const [mode, setMode] = useState<CaptureKind>("photo");
+  const [detailsCapture, setDetailsCapture] = useState<Capture | null>(null);
+  const stageRef = useRef<CameraStageHandle>(null);
+  const session = useCaptureSession((capture) => {
+    if (navigation.isFocused() && selectShouldAskForDetails(store.getState(), capture))
+      setDetailsCapture(capture);
+  });
+  const audio = useVideoAudio(mode === "video" && session.isActive);
+  const recording = useRecording(session.camera, audio);
+  const isRecording = recording.startMs !== null;
 
-  function handleShutterPress(): void {
-    if (isQueueFull()) {
-      haptics.play("warning");
-      return;
-    }
-    const draft = dispatch(createDraft("photo", overlayRef.current?.getFix() ?? null));
-    saving.saveInBackground(draft, trackCameraCall(camera.capturePhoto()));
-    haptics.play("shutter");
-    flashRef.current?.play();
+  function handlePhotoPress(): void {
+    if (session.isQueueFull()) haptics.play("warning");
+    else stageRef.current?.startCapture(session.camera.capturePhoto());
+  }
+
+  function handleVideoPress(): void {
+    if (recording.hasStarted()) recording.stop();
+    else stageRef.current?.startCapture(recording.start());
   }
 
   return (
     <>
-      <ViewfinderFrame>
-        {(frameSize) =>
-          hasCameraFailed ? (
-            <CameraFailedView
-              hasLostPress={saving.failures.notTakenCount > 0}
-              onRetry={() => camera.setStatus("starting")}
-            />
+      <ContextTopBar isDisabled={isRecording} />
+      <CameraStage ref={stageRef} session={session} mode={mode} isMuted={mode === "photo" || audio !== "on"}>
+        <InterruptionNotice cause={recording.interruptionCause} onDismiss={recording.clearInterruption} />
+        {!isRecording && <KeptDetailsChip isActive={session.isActive} />}
+        {!isRecording && mode === "video" && <VideoModeNotices audio={audio} />}
+        {isFirstLaunch && <LocalOnlyNotice />}
+      </CameraStage>
+      <CameraBottomBar
+        accessory={
+          recording.startMs === null ? (
+            <ModeToggle mode={mode} isDisabled={session.queuedCount > 0} onChange={setMode} />
           ) : (
-            <>
-              <LiveViewfinder camera={camera} isScreenFocused={isFocused} isCapturing={queuedCount > 0} />
-              <ShutterFlash ref={flashRef} />
-              <LiveOverlay ref={overlayRef} isActive={isActive} frameSize={frameSize} />
-              <CameraNotices
-                isFirstLaunch={isFirstLaunch}
-                freeSpaceBytes={freeSpaceBytes}
-                isStorageFull={isStorageFull}
-                failures={saving.failures}
-                onDismissFailures={saving.clearFailures}
-              />
-            </>
+            <RecordingStatus startMs={recording.startMs} isMuted={audio !== "on"} />
           )
         }
-      </ViewfinderFrame>
-      <CameraBottomBar leading={<LibraryButton />}>
-        <ShutterButton
-          isBusy={queuedCount >= MAX_QUEUED_PRESS_COUNT}
-          isDisabled={isStorageFull || hasCameraFailed}
-          onPress={handleShutterPress}
-        />
+        leading={!isRecording && <LibraryButton />}
+        trailing={!isRecording && <ProjectsButton />}
+      >
+        {mode === "photo" ? (
+          <ShutterButton
+            action="photo"
+            isBusy={session.queuedCount >= MAX_QUEUED_PRESS_COUNT}
+            isDisabled={!session.canCapture}
+            onPress={handlePhotoPress}
+          />
+        ) : (
+          <ShutterButton
+            action={isRecording ? "stop" : "record"}
+            isBusy={recording.isStopping}
+            isDisabled={!isRecording && !session.canCapture}
+            onPress={handleVideoPress}
+          />
+        )}
       </CameraBottomBar>
-      {saving.detailsCapture !== null && (
+      {detailsCapture !== null && (
         <AddDetailsSheet
-          key={saving.detailsCapture.id}
-          capture={saving.detailsCapture}
-          onClose={saving.closeDetails}
+          key={detailsCapture.id}
+          capture={detailsCapture}
+          onClose={() => setDetailsCapture(null)}
         />
       )}
     </>

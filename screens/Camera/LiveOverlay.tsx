@@ -5,7 +5,7 @@ import { useLocationFix } from "../../hooks/useLocationFix";
 import { usePermission, usePermissionPrompt } from "../../hooks/usePermission";
 import { selectSettings } from "../../store/settingsSlice";
 import type { PixelSize } from "../../types/media";
-import type { LocationFix } from "../../types/records";
+import type { CaptureDraft, LocationFix } from "../../types/records";
 import { LiveStamp } from "./LiveStamp";
 import { LocationStatus } from "./LocationStatus";
 
@@ -17,10 +17,11 @@ interface LiveOverlayProps {
   ref: Ref<LiveOverlayHandle>;
   isActive: boolean;
   frameSize: PixelSize;
+  detailOverrides: Partial<CaptureDraft> | undefined;
 }
 
 /** Holds the location state, so that a new fix renders the dot and the stamp but not the viewfinder. */
-export function LiveOverlay({ ref, isActive, frameSize }: LiveOverlayProps): ReactElement {
+export function LiveOverlay({ ref, isActive, ...stampProps }: LiveOverlayProps): ReactElement {
   const isSettingOn = useAppSelector((state) => selectSettings(state).locationEnabled);
   const permission = usePermission("location");
   usePermissionPrompt(permission, isActive && isSettingOn);
@@ -31,7 +32,7 @@ export function LiveOverlay({ ref, isActive, frameSize }: LiveOverlayProps): Rea
   return (
     <>
       <LocationStatus location={location} onRequestPermission={permission.request} />
-      <LiveStamp fix={location.fix} isActive={isActive} frameSize={frameSize} />
+      <LiveStamp fix={location.fix} isActive={isActive} {...stampProps} />
     </>
   );
 }

@@ -1,41 +1,23 @@
-import { useCallback, useSyncExternalStore, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { StampOverlay } from "../../components/StampOverlay";
 import { getStampContent, isSameStamp, type StampContent } from "../../domain/stamp";
-import { createTimestamp } from "../../domain/timestamps";
 import { useAppSelector } from "../../hooks/useAppStore";
-import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { selectCaptureNames } from "../../store/captureSelectors";
 import { selectNextDetails } from "../../store/captureThunks";
 import { selectSettings, selectTimeFormat } from "../../store/settingsSlice";
 import type { RootState } from "../../store/types";
 import type { PixelSize } from "../../types/media";
-import type { LocationFix } from "../../types/records";
-
-const MINUTE_MS = 60_000;
-const CLOCK_POLL_INTERVAL_MS = 1_000;
-
-/** Returns the timestamp of the current minute. Polling also follows a change of the clock or the time zone. */
-function useCurrentMinute(isActive: boolean): string {
-  const { clock } = useDeviceServices();
-  const subscribe = useCallback(
-    (onTick: () => void) => {
-      const interval = isActive ? setInterval(onTick, CLOCK_POLL_INTERVAL_MS) : undefined;
-      return () => clearInterval(interval);
-    },
-    [isActive],
-  );
-  return useSyncExternalStore(subscribe, () =>
-    createTimestamp(clock, Math.floor(clock.getNowMs() / MINUTE_MS) * MINUTE_MS),
-  );
-}
+import type { CaptureDraft, LocationFix } from "../../types/records";
+import { useCurrentMinute } from "./useClockValue";
 
 function selectNextStamp(
   state: RootState,
   takenAt: string,
   location: LocationFix | null,
+  detailOverrides: Partial<CaptureDraft> | undefined,
 ): StampContent | null {
-  const details = selectNextDetails(state, takenAt);
+  const details = { ...selectNextDetails(state, takenAt), ...detailOverrides };
   const names = selectCaptureNames(state, details);
   return getStampContent(
     { ...details, location },
@@ -49,11 +31,15 @@ interface LiveStampProps {
   fix: LocationFix | null;
   isActive: boolean;
   frameSize: PixelSize;
+  detailOverrides: Partial<CaptureDraft> | undefined;
 }
 
 /** The stamp that a press would give now. */
-export function LiveStamp({ fix, isActive, frameSize }: LiveStampProps): ReactElement {
+export function LiveStamp({ fix, isActive, frameSize, detailOverrides }: LiveStampProps): ReactElement {
   const takenAt = useCurrentMinute(isActive);
-  const content = useAppSelector((state) => selectNextStamp(state, takenAt, fix), isSameStamp);
+  const content = useAppSelector(
+    (state) => selectNextStamp(state, takenAt, fix, detailOverrides),
+    isSameStamp,
+  );
   return <StampOverlay content={content} photoSize={frameSize} />;
 }

@@ -1,29 +1,44 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import type { CameraFacing, FlashMode } from "../../types/media";
+import type { CaptureKind } from "../../types/records";
 import type { CameraController } from "./cameraController";
-import { ViewfinderTools } from "./ViewfinderTools";
+import { FlashButton, TorchButton, ViewfinderTools } from "./ViewfinderTools";
 
 /** The zoom, on its scale of 0 to 1, that doubling the distance between the fingers adds. */
 const ZOOM_PER_DOUBLING = 0.2;
 
 interface LiveViewfinderProps {
   camera: CameraController;
+  mode: CaptureKind;
+  isMuted: boolean;
   isScreenFocused: boolean;
   /** Whether a camera call is pending. */
   isCapturing: boolean;
+  /** Drawn over the live picture and under the tools. */
+  children: ReactNode;
 }
 
-export function LiveViewfinder({ camera, isScreenFocused, isCapturing }: LiveViewfinderProps): ReactElement {
+export function LiveViewfinder({
+  camera,
+  mode,
+  isMuted,
+  isScreenFocused,
+  isCapturing,
+  children,
+}: LiveViewfinderProps): ReactElement {
   const { Viewfinder } = useDeviceServices().camera;
   const [facing, setFacing] = useState<CameraFacing>("back");
   const [flash, setFlash] = useState<FlashMode>("auto");
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(0);
   // Unmounting cancels a photo that Android is still writing.
   const isMounted = isScreenFocused || isCapturing;
+  const hasTorch = mode === "video" && facing === "back";
+  if (isTorchOn && !(hasTorch && isMounted)) setIsTorchOn(false);
 
   useEffect(() => {
     if (!isMounted) camera.setStatus("starting");
@@ -50,12 +65,12 @@ export function LiveViewfinder({ camera, isScreenFocused, isCapturing }: LiveVie
           {isMounted && (
             <Viewfinder
               ref={(handle) => camera.setHandle(handle)}
-              mode="photo"
+              mode={mode}
               facing={facing}
               flash={flash}
-              isTorchOn={false}
+              isTorchOn={isTorchOn}
               zoom={zoom}
-              isMuted
+              isMuted={isMuted}
               onReady={() => camera.setStatus("ready")}
               onMountError={() => camera.setStatus("failed")}
               style={StyleSheet.absoluteFill}
@@ -63,15 +78,17 @@ export function LiveViewfinder({ camera, isScreenFocused, isCapturing }: LiveVie
           )}
         </View>
       </GestureDetector>
+      {children}
       <ViewfinderTools
-        flash={flash}
         facing={facing}
         zoom={zoom}
         canFlip={!isCapturing}
-        onFlashChange={setFlash}
         onFlip={flipCamera}
         onZoomBy={changeZoom}
-      />
+      >
+        {mode === "photo" && <FlashButton flash={flash} onChange={setFlash} />}
+        {hasTorch && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+      </ViewfinderTools>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppIconButton } from "../../components/AppIconButton";
@@ -15,52 +15,74 @@ const FLASH_OPTIONS: Record<FlashMode, { icon: IconName; label: string; next: Fl
   off: { icon: "flash-off", label: "Flash: off", next: "auto" },
 };
 
-interface ViewfinderToolsProps {
+function ToolButton(props: ComponentProps<typeof AppIconButton>): ReactElement {
+  return <AppIconButton {...props} appearance="dark" style={styles.button} />;
+}
+
+export function FlashButton({
+  flash,
+  onChange,
+}: {
   flash: FlashMode;
+  onChange: (flash: FlashMode) => void;
+}): ReactElement {
+  const { icon, label, next } = FLASH_OPTIONS[flash];
+  return <ToolButton icon={icon} label={label} onPress={() => onChange(next)} />;
+}
+
+export function TorchButton({
+  isOn,
+  onChange,
+}: {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}): ReactElement {
+  return (
+    <ToolButton
+      icon={isOn ? "flashlight" : "flashlight-off"}
+      label={isOn ? "Light: on" : "Light: off"}
+      color={isOn ? colors.accentOnDark : colors.textOnDark}
+      onPress={() => onChange(!isOn)}
+    />
+  );
+}
+
+interface ViewfinderToolsProps {
   facing: CameraFacing;
   zoom: number;
   canFlip: boolean;
-  onFlashChange: (flash: FlashMode) => void;
   onFlip: () => void;
   onZoomBy: (delta: number) => void;
+  /** The flash or torch button. */
+  children: ReactNode;
 }
 
 /** The zoom buttons replace the pinch for a screen reader, for gloves and for one hand. */
 export function ViewfinderTools({
-  flash,
   facing,
   zoom,
   canFlip,
-  onFlashChange,
   onFlip,
   onZoomBy,
+  children,
 }: ViewfinderToolsProps): ReactElement {
-  const { icon, label, next } = FLASH_OPTIONS[flash];
-  const buttonProps = { appearance: "dark", style: styles.button } as const;
   return (
     <View style={styles.column}>
-      <AppIconButton {...buttonProps} icon={icon} label={label} onPress={() => onFlashChange(next)} />
-      <AppIconButton
-        {...buttonProps}
+      {children}
+      <ToolButton
         icon="camera-flip-outline"
         label={facing === "back" ? "Switch to front camera" : "Switch to back camera"}
         isDisabled={!canFlip}
         onPress={onFlip}
       />
-      <AppIconButton
-        {...buttonProps}
+      <ToolButton
         icon="magnify-plus-outline"
         label="Zoom in"
         isDisabled={zoom === 1}
         onPress={() => onZoomBy(ZOOM_STEP)}
       />
       {zoom > 0 && (
-        <AppIconButton
-          {...buttonProps}
-          icon="magnify-minus-outline"
-          label="Zoom out"
-          onPress={() => onZoomBy(-ZOOM_STEP)}
-        />
+        <ToolButton icon="magnify-minus-outline" label="Zoom out" onPress={() => onZoomBy(-ZOOM_STEP)} />
       )}
     </View>
   );

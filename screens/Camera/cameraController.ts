@@ -12,6 +12,8 @@ export interface CameraController {
   subscribe: (onStatusChange: () => void) => () => void;
   /** Resolves with the URI of the camera's file. Rejects if the camera fails, or does not start in time. */
   capturePhoto: () => Promise<string>;
+  /** Like `capturePhoto`; resolves when `stopSignal` or `maxSizeBytes` has ended the recording. */
+  startRecording: (maxSizeBytes: number, stopSignal: AbortSignal) => Promise<string>;
 }
 
 /**
@@ -46,10 +48,23 @@ export function createCameraController(): CameraController {
     });
   }
 
-  async function captureWhenReady(): Promise<string> {
+  async function waitForHandle(): Promise<CameraHandle> {
     if (status === "starting") await waitForStart();
     if (status !== "ready" || handle === null) throw new Error(`The camera is unavailable: status=${status}`);
-    return handle.capturePhoto();
+    return handle;
+  }
+
+  async function captureWhenReady(): Promise<string> {
+    return (await waitForHandle()).capturePhoto();
+  }
+
+  async function recordWhenReady(maxSizeBytes: number, stopSignal: AbortSignal): Promise<string> {
+    // The native cameras read 0 as "no limit".
+    if (maxSizeBytes <= 0) throw new Error(`No space for a recording: maxSizeBytes=${maxSizeBytes}`);
+    const readyHandle = await waitForHandle();
+    if (stopSignal.aborted) throw new Error("stopSignal aborted before the recording started");
+    stopSignal.addEventListener("abort", () => readyHandle.stopRecording());
+    return readyHandle.startRecording(maxSizeBytes);
   }
 
   return {
@@ -60,5 +75,6 @@ export function createCameraController(): CameraController {
     setStatus,
     subscribe,
     capturePhoto: () => runExclusively(captureWhenReady),
+    startRecording: (maxSizeBytes, stopSignal) => runExclusively(recordWhenReady, maxSizeBytes, stopSignal),
   };
 }

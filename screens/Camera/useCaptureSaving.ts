@@ -1,54 +1,45 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
 import { useAppStore } from "../../hooks/useAppStore";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { selectCaptureById } from "../../store/capturesSlice";
 import { saveCapture } from "../../store/captureThunks";
-import { selectSettings } from "../../store/settingsSlice";
 import type { Capture, CaptureDraft } from "../../types/records";
+import type { CaptureFailure } from "./captureFailures";
 
-export interface CaptureFailures {
-  /** Camera calls that delivered no file. */
-  notTakenCount: number;
-  /** Files that were not saved; the next launch recovers them. */
-  notSavedCount: number;
+interface CaptureSavingCallbacks {
+  /** Called when a press has been saved or has failed. */
+  onSettled: () => void;
+  /** Called with the capture of the last press, once every press has settled. */
+  onLastSaved: (capture: Capture) => void;
 }
 
-const NO_FAILURES: CaptureFailures = { notTakenCount: 0, notSavedCount: 0 };
-
-interface CaptureSaving {
+export interface CaptureSaving {
   /** Saves the file that `cameraCall` delivers. Returns at once, so that no press waits for a save. */
   saveInBackground: (draft: CaptureDraft, cameraCall: Promise<string>) => void;
-  failures: CaptureFailures;
+  hasUnsettledPress: () => boolean;
+  failures: readonly CaptureFailure[];
   clearFailures: () => void;
-  /** The capture to ask details for: that of the last press, once every press has settled. */
-  detailsCapture: Capture | null;
-  closeDetails: () => void;
 }
 
-export function useCaptureSaving(onSettled: () => void): CaptureSaving {
+export function useCaptureSaving({ onSettled, onLastSaved }: CaptureSavingCallbacks): CaptureSaving {
   const store = useAppStore();
-  const navigation = useNavigation();
   const { haptics } = useDeviceServices();
-  const [failures, setFailures] = useState(NO_FAILURES);
-  const [detailsCapture, setDetailsCapture] = useState<Capture | null>(null);
+  const [failures, setFailures] = useState<readonly CaptureFailure[]>([]);
   const unsettledCountRef = useRef(0);
   const lastDraftIdRef = useRef("");
 
-  function reportFailure(counter: keyof CaptureFailures): void {
+  function reportFailure(failure: CaptureFailure): void {
     haptics.play("error");
-    setFailures((counts) => ({ ...counts, [counter]: counts[counter] + 1 }));
+    setFailures((previousFailures) => [...previousFailures, failure]);
   }
 
   function settlePress(): void {
     unsettledCountRef.current -= 1;
     onSettled();
-    const state = store.getState();
-    if (unsettledCountRef.current > 0 || !selectSettings(state).askForDetails || !navigation.isFocused())
-      return;
-    // A press that failed has no record, so the sheet never reports an earlier photo as the one just saved.
-    setDetailsCapture(selectCaptureById(state, lastDraftIdRef.current) ?? null);
+    // A press that failed has no record, so an earlier capture is never reported as the one just saved.
+    const lastCapture = selectCaptureById(store.getState(), lastDraftIdRef.current);
+    if (unsettledCountRef.current === 0 && lastCapture) onLastSaved(lastCapture);
   }
 
   function saveInBackground(draft: CaptureDraft, cameraCall: Promise<string>): void {
@@ -57,17 +48,16 @@ export function useCaptureSaving(onSettled: () => void): CaptureSaving {
     cameraCall
       .then(
         (fileUri) => store.dispatch(saveCapture(draft, fileUri)),
-        () => reportFailure("notTakenCount"),
+        () => reportFailure({ kind: draft.kind, step: "capture" }),
       )
-      .catch(() => reportFailure("notSavedCount"))
+      .catch(() => reportFailure({ kind: draft.kind, step: "save" }))
       .finally(settlePress);
   }
 
   return {
     saveInBackground,
+    hasUnsettledPress: () => unsettledCountRef.current > 0,
     failures,
-    clearFailures: () => setFailures(NO_FAILURES),
-    detailsCapture,
-    closeDetails: () => setDetailsCapture(null),
+    clearFailures: () => setFailures([]),
   };
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { MAX_QUEUED_PRESS_COUNT } from "../../constants/limits";
 
-interface PressQueue {
+export interface PressQueue {
   /** The number of presses whose camera call has not settled. */
   queuedCount: number;
   isQueueFull: () => boolean;

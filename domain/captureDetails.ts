@@ -1,0 +1,30 @@
+import type { CaptureDraft, LabeledValues } from "../types/records";
+import type { FieldEntry } from "./workFields";
+
+/** Returns the details that an After photo takes from its Before photo, in place of the camera's. */
+export function getAfterDetails(
+  beforeCapture: CaptureDraft,
+): Omit<CaptureDraft, "id" | "kind" | "takenAt" | "location"> {
+  const { projectId, presetId, presetName, filenameTemplate, fieldValues, fieldLabels } = beforeCapture;
+  return {
+    projectId,
+    presetId,
+    presetName,
+    filenameTemplate,
+    fieldValues,
+    fieldLabels,
+    note: null,
+    tag: "after",
+  };
+}
+
+/** Applies `entries` to `values`. An emptied field stays as an empty value, so that it overrides its default. */
+export function getKeptValues(values: LabeledValues, entries: readonly FieldEntry[]): LabeledValues {
+  const fieldValues = { ...values.fieldValues };
+  const fieldLabels = { ...values.fieldLabels };
+  for (const { key, label, value } of entries) {
+    fieldValues[key] = value.trim();
+    fieldLabels[key] = label;
+  }
+  return { fieldValues, fieldLabels };
+}

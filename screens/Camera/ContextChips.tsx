@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "../../components/Chip";
+import { PresetPickerSheet } from "../../components/PresetPickerSheet";
+import { ProjectPickerSheet } from "../../components/ProjectPickerSheet";
+import { NO_PROJECT_LABEL } from "../../domain/projects";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { selectActivePreset } from "../../store/presetsSlice";
+import { selectActiveProject } from "../../store/projectsSlice";
+import { activateProject } from "../../store/projectThunks";
+import { settingsChanged } from "../../store/settingsSlice";
+
+/** The active project and preset, each with its picker. */
+export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const project = useAppSelector(selectActiveProject);
+  const preset = useAppSelector(selectActivePreset);
+  const [openPicker, setOpenPicker] = useState<"project" | "preset" | null>(null);
+
+  function closePicker(): void {
+    setOpenPicker(null);
+  }
+
+  function changeProject(projectId: string | null): void {
+    dispatch(activateProject(projectId));
+    closePicker();
+  }
+
+  function changePreset(presetId: string | null): void {
+    dispatch(settingsChanged({ activePresetId: presetId }));
+    closePicker();
+  }
+
+  function createProject(): void {
+    closePicker();
+    navigation.navigate("ProjectEdit", { activatesProject: true });
+  }
+
+  return (
+    <>
+      <Chip
+        appearance="dark"
+        icon="folder-outline"
+        trailing="dropdown"
+        label={project?.name ?? NO_PROJECT_LABEL}
+        accessibilityLabel={`Project: ${project?.name ?? "none"}`}
+        isDisabled={isDisabled}
+        onPress={() => setOpenPicker("project")}
+      />
+      <Chip
+        appearance="dark"
+        icon="tune-variant"
+        label={preset?.name ?? "No preset"}
+        accessibilityLabel={`Preset: ${preset?.name ?? "none"}`}
+        isDisabled={isDisabled}
+        onPress={() => setOpenPicker("preset")}
+        style={styles.presetChip}
+      />
+      <ProjectPickerSheet
+        isVisible={openPicker === "project"}
+        selectedProjectId={project?.id ?? null}
+        onSelect={changeProject}
+        onCreateProject={createProject}
+        onDismiss={closePicker}
+      />
+      <PresetPickerSheet
+        isVisible={openPicker === "preset"}
+        canManage
+        projectId={project?.id ?? null}
+        selectedPresetId={preset?.id ?? null}
+        onSelect={changePreset}
+        onDismiss={closePicker}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long project name would otherwise shrink this chip to its icon.
+  presetChip: { flexShrink: 0, maxWidth: "42%" },
+});
