@@ -5,6 +5,7 @@ import { CameraScreen } from "../screens/Camera/CameraScreen";
 import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
 import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
+import { ProjectDetailScreen } from "../screens/Projects/ProjectDetailScreen";
 import { ProjectEditScreen } from "../screens/Projects/ProjectEditScreen";
 import { ProjectsScreen } from "../screens/Projects/ProjectsScreen";
 import { PresetEditScreen } from "../screens/Presets/PresetEditScreen";
@@ -23,6 +24,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
       <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
       <Stack.Screen name="ArchivedProjects" component={ArchivedProjectsScreen} />
       <Stack.Screen name="PresetEdit" component={PresetEditScreen} />

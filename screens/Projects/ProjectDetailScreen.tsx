@@ -43,7 +43,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
   const dispatch = useAppDispatch();
   const isLoaded = useAppSelector(selectLoadStatus) === "ready";
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
-  // A deleted project stays in view while the screen slides away.
+  // A deleted project stays in view until the screen has been left.
   const project =
     useFocusedSelector((state) => selectProjectById(state, projectId)) ?? projectToDelete ?? undefined;
   const selectIds = useCallback((state: RootState) => selectProjectCaptureIds(state, projectId), [projectId]);
@@ -69,11 +69,6 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
   function openCamera(): void {
     dispatch(activateProject(projectId));
     navigation.popTo("Camera");
-  }
-
-  function leaveDeletedProject(): void {
-    setProjectToDelete(null);
-    navigation.goBack();
   }
 
   const menuItems: MenuItem[] = [
@@ -160,7 +155,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
         <DeleteProjectDialog
           project={projectToDelete}
           onClose={() => setProjectToDelete(null)}
-          onDeleted={leaveDeletedProject}
+          onDeleted={() => navigation.goBack()}
         />
       )}
       <CaptureSelectionActions selection={selection} />
