@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { TAG_LABELS } from "../constants/messages";
 import type { CaptureTag } from "../types/records";
 import { SegmentedControl } from "./SegmentedControl";
-import { TAG_LABELS } from "./TagBadge";
 
 const TAG_OPTIONS: readonly { value: CaptureTag | null; label: string }[] = [
   { value: null, label: "No tag" },

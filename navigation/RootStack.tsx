@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { CameraScreen } from "../screens/Camera/CameraScreen";
 import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScreen";
+import { CompareScreen } from "../screens/Compare/CompareScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
 import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
 import { ProjectDetailScreen } from "../screens/Projects/ProjectDetailScreen";
@@ -23,6 +24,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Camera" component={CameraScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Library" component={LibraryScreen} />
       <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
+      {/* iOS 26 swipes back from anywhere by default, which would compete with the slider. */}
+      <Stack.Screen name="Compare" component={CompareScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />
       <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
       <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />

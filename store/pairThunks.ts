@@ -1,9 +1,14 @@
-import { findPair, isValidPair } from "../domain/pairs";
+import { getCompositeContent } from "../domain/composite";
+import { findPair, isValidPair, type PairPhotos } from "../domain/pairs";
 import { trimToNull } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
+import { type CompositeFile, writeComposite } from "../services/compositeService";
 import type { ComparePair } from "../types/records";
+import type { TaskOptions } from "../types/tasks";
+import { selectCaptureNames } from "./captureSelectors";
 import { selectCapturesByIds } from "./capturesSlice";
 import { pairSaved } from "./pairsSlice";
+import { selectTimeFormat } from "./settingsSlice";
 import type { AppThunk } from "./types";
 
 interface PairInput {
@@ -33,5 +38,19 @@ export function savePair({ beforeId, afterId, title }: PairInput): AppThunk<Comp
     };
     dispatch(pairSaved(pair));
     return pair;
+  };
+}
+
+/** Stages the composite for sharing or saving. Run `verifyCaptures` on both photos first. */
+export function stageComposite(
+  photos: PairPhotos,
+  taskOptions: TaskOptions = {},
+): AppThunk<Promise<CompositeFile | null>> {
+  return (_dispatch, getState, { device }) => {
+    const state = getState();
+    const { projectName } = selectCaptureNames(state, photos.after);
+    const title = findPair(state.pairs, photos.before.id, photos.after.id)?.title ?? null;
+    const content = getCompositeContent(photos, projectName, title, selectTimeFormat(state));
+    return writeComposite(device, photos, content, taskOptions);
   };
 }

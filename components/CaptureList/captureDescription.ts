@@ -1,3 +1,4 @@
+import { TAG_LABELS } from "../../constants/messages";
 import { RECOVERED_LABEL, VERIFY_RESULT_LABELS } from "../../domain/integrity";
 import { formatCoordinates } from "../../domain/location";
 import { NO_PROJECT_LABEL } from "../../domain/projects";
@@ -5,7 +6,6 @@ import { formatDuration } from "../../domain/text";
 import { formatTime, type TimeFormat } from "../../domain/timestamps";
 import { listFieldEntries } from "../../domain/workFields";
 import type { Capture } from "../../types/records";
-import { TAG_LABELS } from "../TagBadge";
 
 /** "Kitchen Remodel · Sink in" */
 export function formatCaptureSummary(capture: Capture, projectName: string | null): string {

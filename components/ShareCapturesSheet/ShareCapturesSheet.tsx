@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import type { ShareAction } from "../../types/sharing";
 import { FileDeliveryDialogs } from "../FileDeliveryDialogs";
 import { ProgressDialog } from "../ProgressDialog";
+import { ACTION_LABELS } from "./actionLabels";
 import { MismatchDialog, SkippedFilesDialog, StagingErrorDialog } from "./ShareDialogs";
 import { ShareOptionsSheet } from "./ShareOptionsSheet";
 import { useShareFlow } from "./useShareFlow";
@@ -35,7 +36,7 @@ export function ShareCapturesSheet({ captureIds, action, onClose }: ShareCapture
         progress={progress}
         onCancel={cancelTask}
       />
-      {mismatchWarning && <MismatchDialog action={action} warning={mismatchWarning} />}
+      {mismatchWarning && <MismatchDialog actionLabel={ACTION_LABELS[action]} warning={mismatchWarning} />}
       <FileDeliveryDialogs delivery={delivery} />
       {step.name === "failed" && <StagingErrorDialog error={step.error} onClose={onClose} />}
       {step.name === "skipped" && (

@@ -11,7 +11,6 @@ import { ConfirmDialog } from "../ConfirmDialog";
 import { CountTable, type CountRow } from "../CountTable";
 import { Footnote } from "../Footnote";
 import { VERIFY_RESULT_STYLES } from "../verifyResultStyles";
-import { ACTION_LABELS } from "./actionLabels";
 
 const SKIP_REASON_ROWS: readonly (Pick<CountRow, "icon" | "tone" | "label"> & { reason: SkipReason })[] = [
   { reason: "missing", ...VERIFY_RESULT_STYLES.missing, label: VERIFY_RESULT_LABELS.missing },
@@ -20,11 +19,12 @@ const SKIP_REASON_ROWS: readonly (Pick<CountRow, "icon" | "tone" | "label"> & { 
 ];
 
 interface MismatchDialogProps {
-  action: ShareAction;
+  /** The verb of the confirm button, such as "Share". */
+  actionLabel: string;
   warning: PendingConfirmation<string[]>;
 }
 
-export function MismatchDialog({ action, warning }: MismatchDialogProps): ReactElement {
+export function MismatchDialog({ actionLabel, warning }: MismatchDialogProps): ReactElement {
   const fileNames = warning.details;
   const count = fileNames.length;
   return (
@@ -38,7 +38,7 @@ export function MismatchDialog({ action, warning }: MismatchDialogProps): ReactE
           ? "It no longer matches its recorded fingerprint."
           : "They no longer match their recorded fingerprints."
       }
-      confirmLabel={`${ACTION_LABELS[action]} anyway`}
+      confirmLabel={`${actionLabel} anyway`}
       onConfirm={warning.confirm}
       onCancel={warning.cancel}
     >

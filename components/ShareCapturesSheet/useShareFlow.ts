@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-import { useAppDispatch, useAppStore } from "../../hooks/useAppStore";
+import { useAppDispatch } from "../../hooks/useAppStore";
 import { useCancellableTask } from "../../hooks/useCancellableTask";
-import { useConfirmation, type PendingConfirmation } from "../../hooks/useConfirmation";
+import type { PendingConfirmation } from "../../hooks/useConfirmation";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { useFileDelivery, type FileDelivery } from "../../hooks/useFileDelivery";
-import { selectCapturesByIds } from "../../store/capturesSlice";
+import { useMismatchWarning } from "../../hooks/useMismatchWarning";
 import { stageCaptures } from "../../store/shareThunks";
 import { verifyCaptures } from "../../store/verifyThunks";
 import type { ShareOptions, StagingResult } from "../../types/sharing";
@@ -29,11 +29,10 @@ interface ShareFlow {
 /** Verifies, stages and delivers the captures. Calls `onClose` unless it ends on a step that reports a problem. */
 export function useShareFlow(captureIds: readonly string[], onClose: () => void): ShareFlow {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const { haptics } = useDeviceServices();
   const [step, setStep] = useState<ShareStep>({ name: "choosing" });
   const { progress, runTask, cancelTask } = useCancellableTask();
-  const [mismatchWarning, confirmMismatches] = useConfirmation<string[]>();
+  const [mismatchWarning, confirmMismatches] = useMismatchWarning();
   const delivery = useFileDelivery();
 
   /** Resolves with whether to continue. */
@@ -42,14 +41,7 @@ export function useShareFlow(captureIds: readonly string[], onClose: () => void)
     const outcome = await runTask(captureIds.length, (taskOptions) =>
       dispatch(verifyCaptures(captureIds, taskOptions)),
     );
-    if (outcome.status !== "completed") return false;
-
-    const mismatchedNames = selectCapturesByIds(store.getState(), captureIds)
-      .filter(({ lastVerify }) => lastVerify === "mismatch")
-      .map(({ fileName }) => fileName);
-    if (mismatchedNames.length === 0) return true;
-    haptics.play("warning");
-    return confirmMismatches(mismatchedNames);
+    return outcome.status === "completed" && confirmMismatches(captureIds);
   }
 
   async function startFlow(options: ShareOptions): Promise<void> {

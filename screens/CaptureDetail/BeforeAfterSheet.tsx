@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { Card } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
-import { TAG_LABELS } from "../../components/TagBadge";
+import { TAG_LABELS } from "../../constants/messages";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useToast";
 import { editCaptures } from "../../store/editThunks";
 import type { Capture, CaptureTag } from "../../types/records";
+import { usePairActions } from "./usePairActions";
 
 const TAG_CHOICES: readonly { tag: CaptureTag | null; title: string; subtitle?: string }[] = [
   { tag: "before", title: "Set as Before", subtitle: "How it looked before the work" },
@@ -24,6 +25,7 @@ interface BeforeAfterSheetProps {
 export function BeforeAfterSheet({ capture, onClose }: BeforeAfterSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const { actions } = usePairActions(capture);
 
   function applyTag(tag: CaptureTag | null): void {
     if (tag !== capture.tag) {
@@ -46,6 +48,22 @@ export function BeforeAfterSheet({ capture, onClose }: BeforeAfterSheetProps): R
           />
         ))}
       </Card>
+      {actions.length > 0 && (
+        <Card>
+          {actions.map(({ label, description, icon, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              subtitle={description}
+              icon={icon}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ))}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
+import { RecoveredBadge } from "../../components/RecoveredBadge";
 import { TagBadge } from "../../components/TagBadge";
 import { colors, spacing } from "../../constants/theme";
 import { formatDateTime } from "../../domain/timestamps";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectTimeFormat } from "../../store/settingsSlice";
 import type { Capture } from "../../types/records";
-import { RecoveredBadge } from "./RecoveredBadge";
 
 /** The time, the tag and the start of the note. `DetailsCard` has the whole note. */
 export function CaptureSummary({ capture }: { capture: Capture }): ReactElement {

@@ -4,11 +4,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ResumableZoom, useTransformationState, useZoomCallbacks } from "react-native-zoom-toolkit";
 
+import { CaptureMedia, isZoomable } from "../../components/CaptureMedia";
 import { colors, MIN_TOUCH_SIZE, spacing } from "../../constants/theme";
 import type { PixelSize } from "../../types/media";
 import type { Capture } from "../../types/records";
 import { CaptureBar } from "./CaptureBar";
-import { CaptureMedia, isZoomable } from "./CaptureMedia";
 import { CapturePager } from "./CapturePager";
 import { PagerButtons } from "./PagerButtons";
 import type { CaptureSequence } from "./useCaptureSequence";

@@ -2,14 +2,16 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppButton } from "../../components/AppButton";
 import { AppIconButton } from "../../components/AppIconButton";
-import { colors } from "../../constants/theme";
+import { CaptureMedia, isZoomable } from "../../components/CaptureMedia";
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
 import type { PixelSize } from "../../types/media";
-import { CaptureMedia, isZoomable } from "./CaptureMedia";
 import { CapturePager } from "./CapturePager";
 import { FullScreenViewer } from "./FullScreenViewer";
 import { PagerButtons } from "./PagerButtons";
 import type { CaptureSequence } from "./useCaptureSequence";
+import { usePairActions } from "./usePairActions";
 
 const MIN_STAGE_HEIGHT = 152;
 /** The screen bar and the action bar, without the safe area. */
@@ -30,6 +32,7 @@ function useStageSize(isCollapsed: boolean): PixelSize {
 export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const size = useStageSize(sequence.current.lastVerify === "missing");
+  const { suggestedAction } = usePairActions(sequence.current);
   const openViewer = isZoomable(sequence.current) ? () => setIsViewerOpen(true) : undefined;
 
   return (
@@ -47,6 +50,18 @@ export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactEl
         )}
       />
       <PagerButtons sequence={sequence} />
+      {suggestedAction && (
+        <View style={styles.suggestionRow}>
+          <AppButton
+            label={suggestedAction.label}
+            icon={suggestedAction.icon}
+            variant="textOnDark"
+            isCompact
+            onPress={suggestedAction.onPress}
+            style={styles.suggestion}
+          />
+        </View>
+      )}
       {openViewer && (
         <AppIconButton
           icon="arrow-expand"
@@ -63,6 +78,19 @@ export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactEl
 
 const styles = StyleSheet.create({
   stage: { backgroundColor: colors.darkBackground },
+  suggestionRow: {
+    position: "absolute",
+    left: MIN_TOUCH_SIZE,
+    right: MIN_TOUCH_SIZE,
+    bottom: spacing.sm,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  suggestion: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.darkOverlay,
+  },
   expandButton: {
     position: "absolute",
     right: 0,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
-import { TAG_LABELS } from "../../components/TagBadge";
+import { TAG_LABELS } from "../../constants/messages";
 import type { CaptureFilter } from "../../domain/captureFilter";
 import { groupPresetsByCategory } from "../../domain/presetGroups";
 import { useAppSelector } from "../../hooks/useAppStore";

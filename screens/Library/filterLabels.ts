@@ -1,4 +1,4 @@
-import { TAG_LABELS } from "../../components/TagBadge";
+import { TAG_LABELS } from "../../constants/messages";
 import type { CaptureFilter } from "../../domain/captureFilter";
 import { formatDayRange, listQuickRanges, type DayRange } from "../../domain/dayRanges";
 import { NO_PROJECT_LABEL } from "../../domain/projects";

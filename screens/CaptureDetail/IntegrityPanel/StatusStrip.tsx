@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
+import { RecoveredBadge } from "../../../components/RecoveredBadge";
 import { colors, radii, spacing } from "../../../constants/theme";
 import { TONE_COLORS } from "../../../constants/tones";
 import { formatRelativeDateTime, type TimeFormat } from "../../../domain/timestamps";
@@ -12,7 +13,6 @@ import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useToday } from "../../../hooks/useToday";
 import { selectTimeFormat } from "../../../store/settingsSlice";
 import type { Capture } from "../../../types/records";
-import { RecoveredBadge } from "../RecoveredBadge";
 import { type PanelStatus, STATUS_CONTENT } from "./panelStatus";
 
 const ICON_CIRCLE_SIZE = 44;

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "../../components/Badge";
-import { RECOVERED_LABEL } from "../../domain/integrity";
+import { Badge } from "./Badge";
+import { RECOVERED_LABEL } from "../domain/integrity";
 
 export function RecoveredBadge(): ReactElement {
   return (

@@ -2,19 +2,19 @@ import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { fitContainer } from "react-native-zoom-toolkit";
 
-import { AppText } from "../../components/AppText";
-import { CaptureThumbnail } from "../../components/CaptureThumbnail";
-import { Icon, type IconName } from "../../components/Icon";
-import { VERIFY_RESULT_STYLES } from "../../components/verifyResultStyles";
-import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "../../constants/theme";
-import { VERIFY_RESULT_LABELS } from "../../domain/integrity";
-import { useAppDispatch } from "../../hooks/useAppStore";
-import { useDeviceServices } from "../../hooks/useDeviceServices";
-import { useIsScreenFocused } from "../../hooks/useIsScreenFocused";
-import { getOriginalUri } from "../../services/mediaPaths";
-import { verifyCaptures } from "../../store/verifyThunks";
-import type { PixelSize } from "../../types/media";
-import type { Capture } from "../../types/records";
+import { AppText } from "./AppText";
+import { CaptureThumbnail } from "./CaptureThumbnail";
+import { Icon, type IconName } from "./Icon";
+import { VERIFY_RESULT_STYLES } from "./verifyResultStyles";
+import { colors, MAX_BAR_FONT_SCALE, spacing } from "../constants/theme";
+import { VERIFY_RESULT_LABELS } from "../domain/integrity";
+import { useAppDispatch } from "../hooks/useAppStore";
+import { useDeviceServices } from "../hooks/useDeviceServices";
+import { useIsScreenFocused } from "../hooks/useIsScreenFocused";
+import { getOriginalUri } from "../services/mediaPaths";
+import { verifyCaptures } from "../store/verifyThunks";
+import type { PixelSize } from "../types/media";
+import type { Capture } from "../types/records";
 
 interface CaptureMediaProps {
   capture: Capture;
@@ -108,6 +108,6 @@ function MediaMessage({ icon, message }: { icon: IconName; message: string }): R
 
 const styles = StyleSheet.create({
   thumbnail: { borderRadius: 0, backgroundColor: colors.darkBackground },
-  message: { alignItems: "center", gap: spacing.xs, paddingHorizontal: MIN_TOUCH_SIZE + spacing.sm },
+  message: { maxWidth: "70%", alignItems: "center", gap: spacing.xs },
   messageText: { textAlign: "center" },
 });
