@@ -2,20 +2,17 @@ import { isPresetAvailable } from "../domain/presetGroups";
 import type { ProjectValues } from "../domain/projects";
 import { trimToNull } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
-import { yieldToEventLoop } from "../services/tasks";
 import type { Project } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
+import { editCapturesInBatches } from "./bulkEditThunks";
 import { deleteCaptures } from "./deleteThunks";
-import { editCaptures, refreshFileNames } from "./editThunks";
+import { refreshFileNames } from "./editThunks";
 import { flushChanges } from "./persistence";
 import { selectPresetById } from "./presetsSlice";
 import { selectProjectCaptureIds, selectProjectCaptures } from "./projectSelectors";
 import { projectRemoved, projectSaved, selectProjectById } from "./projectsSlice";
 import { settingsChanged } from "./settingsSlice";
 import type { AppThunk, RootState } from "./types";
-
-/** Each batch is one state change, which copies the index of the whole library. */
-const MOVE_BATCH_SIZE = 1000;
 
 /** What deleting a project does to its captures. */
 export type CaptureDisposal = "unassign" | "delete";
@@ -82,21 +79,6 @@ export function saveProject(values: ProjectValues, projectId?: string): AppThunk
   };
 }
 
-/** `ids` is oldest first, so that the captures are renumbered in the order in which they were taken. */
-function unassignCaptures(
-  ids: readonly string[],
-  { signal, onProgress }: TaskOptions,
-): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    for (let startIndex = 0; startIndex < ids.length; startIndex += MOVE_BATCH_SIZE) {
-      onProgress?.({ completedCount: startIndex, totalCount: ids.length });
-      await yieldToEventLoop();
-      if (signal?.aborted) return;
-      dispatch(editCaptures(ids.slice(startIndex, startIndex + MOVE_BATCH_SIZE), { projectId: null }));
-    }
-  };
-}
-
 /** Deletes a project and its presets, but only once it is stored that none of its captures remains. */
 export function deleteProject(
   projectId: string,
@@ -105,9 +87,9 @@ export function deleteProject(
 ): AppThunk<Promise<ProjectDeleteOutcome>> {
   return async (dispatch, getState, { launch }) => {
     await launch.libraryLoaded;
-    const ids = selectProjectCaptureIds(getState(), projectId).reverse();
+    const ids = selectProjectCaptureIds(getState(), projectId);
     if (disposal === "delete") await dispatch(deleteCaptures(ids, options));
-    else await dispatch(unassignCaptures(ids, options));
+    else await dispatch(editCapturesInBatches(ids, { projectId: null }, options));
 
     const isStored = await dispatch(flushChanges());
     const remainingCount = selectProjectCaptures(getState(), projectId).length;

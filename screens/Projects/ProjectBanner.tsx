@@ -11,7 +11,7 @@ import { formatCount, formatInteger } from "../../domain/text";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { getOriginalUri } from "../../services/mediaPaths";
-import { selectPairs } from "../../store/pairsSlice";
+import { selectProjectPairs } from "../../store/pairsSlice";
 import { selectProjectCaptures } from "../../store/projectSelectors";
 import type { Capture, Project } from "../../types/records";
 import { IntegritySummaryRow } from "./IntegritySummaryRow";
@@ -54,9 +54,7 @@ function CountText({ count, noun }: { count: number; noun: string }): ReactEleme
 export function ProjectBanner({ project, onVerifyAll }: ProjectBannerProps): ReactElement {
   const projectId = project?.id ?? null;
   const captures = useAppSelector((state) => selectProjectCaptures(state, projectId));
-  const pairCount = useAppSelector(
-    (state) => selectPairs(state).filter((pair) => pair.projectId === projectId).length,
-  );
+  const pairCount = useAppSelector((state) => selectProjectPairs(state, projectId).length);
   const videoCount = useMemo(() => captures.filter(({ kind }) => kind === "video").length, [captures]);
   const integrity = useMemo(() => summarizeIntegrity(captures), [captures]);
   const { cover } = summarizeProject(captures);

@@ -33,11 +33,6 @@ import { ProjectActionTiles } from "./ProjectActionTiles";
 import { ProjectBanner } from "./ProjectBanner";
 import { useProjectArchiving } from "./useProjectArchiving";
 
-function getEmptyMessage(project: Project | undefined): string {
-  if (!project) return "Photos and videos taken without a project appear here.";
-  return "Photos and videos you take for this project appear here, sorted by day.";
-}
-
 export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"ProjectDetail">): ReactElement {
   const { projectId } = route.params;
   const dispatch = useAppDispatch();
@@ -129,7 +124,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
             <EmptyState
               icon="image-multiple-outline"
               title="No captures yet"
-              message={getEmptyMessage(project)}
+              message={`Photos and videos you take ${project ? "for this" : "without a"} project appear here, sorted by day.`}
             />
           }
         />

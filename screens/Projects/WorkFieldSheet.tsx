@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
-import type { TextInput } from "react-native";
+import { Keyboard, type TextInput } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
 import { ButtonRow } from "../../components/ButtonRow";
@@ -59,6 +59,8 @@ export function WorkFieldSheet({
   function saveField(): void {
     setShowsErrors(true);
     if (errors.label !== null) labelRef.current?.focus();
+    // The keyboard could cover the message of another input.
+    else Keyboard.dismiss();
     if (Object.values(errors).some((error) => error !== null)) return;
     const key = field && isKeyFixed ? field.key : createFieldKey(draft.label, otherFields);
     onSave(toWorkField(draft, key, decimalSeparator));

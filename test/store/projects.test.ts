@@ -1,4 +1,5 @@
 import { getProjectValues, type ProjectValues } from "../../domain/projects";
+import { EDIT_BATCH_SIZE } from "../../store/bulkEditThunks";
 import { capturesAdded, selectAllCaptures } from "../../store/capturesSlice";
 import { createAppStore } from "../../store/createAppStore";
 import { pairSaved } from "../../store/pairsSlice";
@@ -194,7 +195,7 @@ describe("deleting a project", () => {
   test("can be cancelled between two batches of moved captures", async () => {
     const { store, project } = await setUpProject();
     store.dispatch(
-      capturesAdded(Array.from({ length: 1000 }, () => buildCapture({ projectId: project.id }))),
+      capturesAdded(Array.from({ length: EDIT_BATCH_SIZE }, () => buildCapture({ projectId: project.id }))),
     );
     const controller = new AbortController();
 
