@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ComponentProps, ReactElement } from "react";
+import { useEffect, useState, type ComponentProps, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import type { CaptureSelection } from "../../domain/captureSelection";
 import { isValidPair } from "../../domain/pairs";
@@ -11,6 +12,7 @@ import { selectCapturesByIds } from "../../store/capturesSlice";
 import { OverflowMenu, type MenuItem } from "../OverflowMenu";
 import { ScreenBar } from "../ScreenBar";
 import { VerificationDialogs } from "../VerificationDialogs";
+import { BulkEditSheet } from "./BulkEditSheet";
 import { formatSelectedCount, SelectAllButton } from "./SelectAllButton";
 
 interface CaptureSelectionBarProps extends ComponentProps<typeof ScreenBar> {
@@ -30,7 +32,13 @@ export function CaptureSelectionBar({
   const isSelecting = useIsSelecting(selection);
   const selectedCount = useSelectedCount(selection);
   const verification = useBatchVerification();
+  const [editedIds, setEditedIds] = useState<string[] | null>(null);
   useBackHandler(isSelecting, selection.end);
+
+  // The keyboard of a search would cover the selection's footer.
+  useEffect(() => {
+    if (isSelecting) Keyboard.dismiss();
+  }, [isSelecting]);
 
   function buildMenuItems(): MenuItem[] {
     const isEmpty = selectedCount === 0;
@@ -42,6 +50,12 @@ export function CaptureSelectionBar({
         icon: "shield-search",
         isDisabled: isEmpty,
         onPress: () => verification.start(selection.getIds()),
+      },
+      {
+        label: "Edit details",
+        icon: "pencil-outline",
+        isDisabled: isEmpty,
+        onPress: () => setEditedIds(selection.getIds()),
       },
       {
         label: "Compare two photos",
@@ -75,6 +89,9 @@ export function CaptureSelectionBar({
         </ScreenBar>
       ) : (
         <ScreenBar {...barProps} />
+      )}
+      {editedIds && (
+        <BulkEditSheet captureIds={editedIds} onEdited={selection.end} onClose={() => setEditedIds(null)} />
       )}
       <VerificationDialogs verification={verification} onShowProblems={showProblems} />
     </>

@@ -18,6 +18,7 @@ import { selectSettings } from "../../store/settingsSlice";
 import { FilterChips } from "./FilterChips";
 import { LibraryActions } from "./LibraryActions";
 import { MediaTabs } from "./MediaTabs";
+import { NoMatches } from "./NoMatches";
 import { SearchField } from "./SearchField";
 import { useLibraryFilters } from "./useLibraryFilters";
 
@@ -54,23 +55,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<"Library">): React
         />
       );
     }
-    if (visibleIds.length === 0) {
-      return (
-        <EmptyState
-          icon="image-search-outline"
-          title="No matches"
-          message={
-            query?.trim()
-              ? "Check the spelling, or try fewer words or filters."
-              : "No capture fits all of these filters."
-          }
-          action={{
-            label: query?.trim() ? "Clear search and filters" : "Clear filters",
-            onPress: filters.clearAll,
-          }}
-        />
-      );
-    }
+    if (visibleIds.length === 0) return <NoMatches query={query} onClear={filters.clearAll} />;
     return (
       <CaptureList
         // Changed criteria start at the top of their list.

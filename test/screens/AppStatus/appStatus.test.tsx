@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { getCaptureRows, renderLibrary } from "../../support/libraryActions";
+import { chooseMenuItem, getCaptureRows, renderLibrary } from "../../support/libraryActions";
 import { renderApp } from "../../support/renderApp";
 import { createTestDevice } from "../../support/testDevice";
 import { addCapture, launchStore } from "../../support/testStore";
@@ -82,7 +82,7 @@ test("a toast says that changes are kept when a write fails", async () => {
   const user = await renderLibrary(device);
   jest.spyOn(device.keyValueStore, "set").mockRejectedValue(new Error("Write failed"));
 
-  await user.press(screen.getByRole("button", { name: "Verify all" }));
+  await chooseMenuItem(user, "Verify all");
 
   expect(await screen.findByText(/They’re kept for now, and Chalkline will try again/)).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ test("Today becomes Yesterday when the app returns on the next day", async () =>
   expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
 });
 
-test("a row shows the tag, project, note and coordinates", async () => {
+test("a row shows the tag, project, note, field values and coordinates", async () => {
   const { device, store } = await setUpStore();
   const project = buildProject({ name: "Kitchen Remodel" });
   store.dispatch(projectSaved(project));
@@ -61,6 +61,8 @@ test("a row shows the tag, project, note and coordinates", async () => {
     projectId: project.id,
     tag: "after",
     note: "Sink\nin",
+    fieldValues: { room: "Pantry", circuit: "12" },
+    fieldLabels: { room: "Room", circuit: "Circuit" },
     location: buildFix(),
   });
 
@@ -69,6 +71,7 @@ test("a row shows the tag, project, note and coordinates", async () => {
   const row = within(getCaptureRows()[0]);
   expect(row.getByText("After")).toBeOnTheScreen();
   expect(row.getByText("Kitchen Remodel · Sink in")).toBeOnTheScreen();
+  expect(row.getByText("Room: Pantry · Circuit: 12")).toBeOnTheScreen();
   expect(row.getByText("45.52306, −122.67648")).toBeOnTheScreen();
 });
 

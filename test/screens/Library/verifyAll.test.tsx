@@ -1,7 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 
 import { createDeferred } from "../../support/deferred";
-import { getCaptureRows, renderLibrary } from "../../support/libraryActions";
+import { chooseMenuItem, getCaptureRows, renderLibrary } from "../../support/libraryActions";
 import { pressBack } from "../../support/systemEvents";
 import { createTestDevice, type TestDevice } from "../../support/testDevice";
 import { addCapture, launchStore } from "../../support/testStore";
@@ -16,7 +16,7 @@ async function setUpLibrary() {
   }
   const user = await renderLibrary(device);
   const pressButton = async (name: string) => user.press(await screen.findByRole("button", { name }));
-  return { device, captures, pressButton };
+  return { device, captures, pressButton, verifyAll: () => chooseMenuItem(user, "Verify all") };
 }
 
 async function setUpLibraryWithProblems() {
@@ -37,9 +37,9 @@ function pauseSecondHash(device: TestDevice) {
 }
 
 test("reports that every file matches, with the disclaimer and nothing to show", async () => {
-  const { pressButton } = await setUpLibrary();
+  const { verifyAll } = await setUpLibrary();
 
-  await pressButton("Verify all");
+  await verifyAll();
 
   expect(await screen.findByRole("heading", { name: "All 4 match" })).toBeOnTheScreen();
   expect(
@@ -49,9 +49,9 @@ test("reports that every file matches, with the disclaimer and nothing to show",
 });
 
 test("counts matches, mismatches and missing files", async () => {
-  const { pressButton } = await setUpLibraryWithProblems();
+  const { verifyAll } = await setUpLibraryWithProblems();
 
-  await pressButton("Verify all");
+  await verifyAll();
 
   expect(await screen.findByRole("heading", { name: "2 of 4 need a look" })).toBeOnTheScreen();
   expect(screen.getByLabelText("Match: 2")).toBeOnTheScreen();
@@ -60,8 +60,8 @@ test("counts matches, mismatches and missing files", async () => {
 });
 
 test("Show these lists only the problems, each with its mark", async () => {
-  const { pressButton } = await setUpLibraryWithProblems();
-  await pressButton("Verify all");
+  const { pressButton, verifyAll } = await setUpLibraryWithProblems();
+  await verifyAll();
 
   await pressButton("Show these 2");
 
@@ -72,8 +72,8 @@ test("Show these lists only the problems, each with its mark", async () => {
 });
 
 test("removing the chip lists every capture again", async () => {
-  const { pressButton } = await setUpLibraryWithProblems();
-  await pressButton("Verify all");
+  const { pressButton, verifyAll } = await setUpLibraryWithProblems();
+  await verifyAll();
   await pressButton("Show these 2");
 
   await pressButton("Remove Needs a look");
@@ -82,8 +82,8 @@ test("removing the chip lists every capture again", async () => {
 });
 
 test("Back removes the chip before it leaves the Library", async () => {
-  const { pressButton } = await setUpLibraryWithProblems();
-  await pressButton("Verify all");
+  const { pressButton, verifyAll } = await setUpLibraryWithProblems();
+  await verifyAll();
   await pressButton("Show these 2");
 
   await pressBack();
@@ -92,10 +92,10 @@ test("Back removes the chip before it leaves the Library", async () => {
 });
 
 test("progress counts the files that have been hashed, and the screen stays awake until the end", async () => {
-  const { device, pressButton } = await setUpLibrary();
+  const { device, verifyAll } = await setUpLibrary();
   const { resume } = pauseSecondHash(device);
 
-  await pressButton("Verify all");
+  await verifyAll();
 
   expect(await screen.findByText("1 of 4")).toBeOnTheScreen();
   expect(screen.getByText("25%")).toBeOnTheScreen();
@@ -106,9 +106,9 @@ test("progress counts the files that have been hashed, and the screen stays awak
 });
 
 test("Cancel stops after the current file", async () => {
-  const { device, pressButton } = await setUpLibrary();
+  const { device, pressButton, verifyAll } = await setUpLibrary();
   const { hashSpy, resume } = pauseSecondHash(device);
-  await pressButton("Verify all");
+  await verifyAll();
 
   await pressButton("Cancel");
   await resume();
@@ -118,9 +118,9 @@ test("Cancel stops after the current file", async () => {
 });
 
 test("a cancelled check still reports the problems that it found", async () => {
-  const { device, pressButton } = await setUpLibraryWithProblems();
+  const { device, pressButton, verifyAll } = await setUpLibraryWithProblems();
   const { resume } = pauseSecondHash(device);
-  await pressButton("Verify all");
+  await verifyAll();
 
   await pressButton("Cancel");
   await resume();
@@ -134,7 +134,8 @@ test("the counts say when a fingerprint was recorded by recovery", async () => {
   await device.camera.writePhoto();
   const user = await renderLibrary(device);
 
-  await user.press(await screen.findByRole("button", { name: "Verify all" }));
+  await screen.findByRole("button", { name: /^Photo/ });
+  await chooseMenuItem(user, "Verify all");
 
   expect(
     await screen.findByText(/Includes 1 recovered capture.*fingerprint recorded later/),
