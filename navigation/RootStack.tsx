@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { CameraScreen } from "../screens/Camera/CameraScreen";
 import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScreen";
 import { CompareScreen } from "../screens/Compare/CompareScreen";
+import { ExportScreen } from "../screens/Export/ExportScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
 import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
 import { ProjectDetailScreen } from "../screens/Projects/ProjectDetailScreen";
@@ -33,6 +34,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PresetEdit" component={PresetEditScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DefaultTemplate" component={DefaultTemplateScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );
 }

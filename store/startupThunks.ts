@@ -3,6 +3,7 @@ import { listCameraFiles } from "../services/recoveryService";
 import { NewerFormatError } from "../services/storage/format";
 import { attempt } from "../services/tasks";
 import { removeExpiredTemporaryFiles } from "../services/temporaryFileService";
+import { cleanUpExports } from "./exportThunks";
 import { capturesLoaded, smallCollectionsLoaded } from "./loadActions";
 import { flushChanges } from "./persistence";
 import { runRecovery } from "./recoveryThunks";
@@ -64,6 +65,7 @@ export function startApp(): AppThunk<Promise<void>> {
     if (launch.isLoading || selectLoadStatus(getState()) === "ready") return;
     if (!(await dispatch(loadStoredData()))) return;
 
+    await attempt(dispatch(cleanUpExports()));
     await attempt(dispatch(runRecovery()));
     await dispatch(flushChanges());
     await attempt(removeExpiredTemporaryFiles(device));

@@ -1,4 +1,14 @@
+import type { ExportJob } from "./records";
+import type { ReportOptions } from "./report";
 import type { StagedFile } from "./sharing";
+
+interface ExportScope {
+  /** Null for captures of no project, or of several. */
+  projectId: string | null;
+  captureIds: readonly string[];
+}
+
+export type ExportRequest = ExportScope & ({ type: "zip" } | { type: "pdf"; options: ReportOptions });
 
 export interface ExportFile extends StagedFile {
   sizeBytes: number;
@@ -15,4 +25,10 @@ export interface ExportOutput {
   mismatchedIds: string[];
   /** Null for an archive. */
   pageCount: number | null;
+}
+
+/** A done job whose output files still exist. */
+export interface RecentExport {
+  job: ExportJob;
+  files: ExportFile[];
 }

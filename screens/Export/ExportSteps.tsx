@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { EmptyState } from "../../components/EmptyState";
+import { OptionsView } from "./OptionsView";
+import { PartsDialog } from "./PartsDialog";
+import { ProgressView } from "./ProgressView";
+import { ResultView } from "./ResultView";
+import { StoppedView } from "./StoppedView";
+import { useExportFlow } from "./useExportFlow";
+import { createRequest, useExportForm, type ExportParams } from "./useExportForm";
+
+/** Shows the current step. The form lives here, so that it survives a cancelled or failed export. */
+export function ExportSteps(params: ExportParams): ReactElement {
+  const navigation = useNavigation();
+  const form = useExportForm(params);
+  const { step, ...flow } = useExportFlow();
+
+  if (form.captures.length === 0) {
+    return (
+      <EmptyState
+        icon="tray-arrow-up"
+        title="Nothing to export"
+        message="There are no photos or videos here yet. Take some, then come back for a report or an archive."
+        action={{ label: "Go back", onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+
+  switch (step.name) {
+    case "options":
+    case "planning":
+      return (
+        <>
+          <OptionsView
+            form={form}
+            isStarting={step.name === "planning"}
+            onStart={() => flow.startExport(createRequest(form))}
+          />
+          {flow.partsConfirmation && <PartsDialog confirmation={flow.partsConfirmation} />}
+        </>
+      );
+    case "building":
+      return <ProgressView request={step.request} progress={flow.progress} onCancel={flow.cancelExport} />;
+    case "done":
+      return <ResultView request={step.request} output={step.output} />;
+    default:
+      return (
+        <StoppedView
+          step={step}
+          onRetry={() => flow.buildExport(step.request)}
+          onShowOptions={flow.showOptions}
+        />
+      );
+  }
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+
+import { AppButton } from "../../components/AppButton";
+import { ButtonRow } from "../../components/ButtonRow";
+import { Card } from "../../components/Card";
+import { ListRow } from "../../components/ListRow";
+import { Notice } from "../../components/Notice";
+import { formatByteSize, formatCount } from "../../domain/text";
+import type { ExportOutput, ExportRequest } from "../../types/export";
+import { ExportDeliveryDialogs } from "./ExportDeliveryDialogs";
+import { EXPORT_LABELS, formatOutputSize } from "./exportLabels";
+import { ExportPicture } from "./ExportPicture";
+import { ExportSummary } from "./ExportSummary";
+import { StatusLayout } from "./StatusLayout";
+import { useExportDelivery } from "./useExportDelivery";
+
+interface ResultViewProps {
+  request: ExportRequest;
+  output: ExportOutput;
+}
+
+/** "Kitchen-Remodel_20270108.pdf · 16 pages · 4.9 MB" or "2 parts · 5.1 GB" */
+function describeOutput({ files, pageCount }: ExportOutput): string {
+  const fileNames = files.length === 1 ? files.map(({ fileName }) => fileName) : [];
+  const pageCounts = pageCount === null ? [] : [formatCount(pageCount, "page")];
+  return [...fileNames, ...pageCounts, formatOutputSize(files)].join(" · ");
+}
+
+export function ResultView({ request, output }: ResultViewProps): ReactElement {
+  const delivery = useExportDelivery();
+  const { files } = output;
+  const { noun, icon } = EXPORT_LABELS[request.type];
+  const reportFile = request.type === "pdf" ? files[0] : undefined;
+  return (
+    <StatusLayout
+      picture={<ExportPicture request={request} />}
+      title={`Your ${noun} is ready`}
+      message={describeOutput(output)}
+      actions={
+        <>
+          <AppButton label="Share" icon="share-variant-outline" onPress={() => delivery.shareFiles(files)} />
+          <ButtonRow>
+            {reportFile && (
+              <AppButton label="Preview" variant="tonal" onPress={() => delivery.previewFile(reportFile)} />
+            )}
+            <AppButton label="Save to folder" variant="tonal" onPress={() => delivery.saveFiles(files)} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <ExportSummary output={output} />
+      {request.type === "zip" && (
+        <Notice message="This archive is still only on your phone. Share it, or save it to a drive, to keep a copy." />
+      )}
+      {files.length > 1 && (
+        <Card title="Parts">
+          {files.map((file) => (
+            <ListRow
+              key={file.fileName}
+              icon={icon}
+              title={file.fileName}
+              subtitle={`${formatByteSize(file.sizeBytes)} · Share this part`}
+              onPress={() => delivery.shareFiles([file])}
+            />
+          ))}
+        </Card>
+      )}
+      <ExportDeliveryDialogs delivery={delivery} />
+    </StatusLayout>
+  );
+}

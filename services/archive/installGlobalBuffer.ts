@@ -1,0 +1,4 @@
+import { Buffer } from "buffer";
+
+// jszip accepts stream sources only if a global Buffer exists when it loads, and Hermes has none.
+if (!("Buffer" in globalThis)) Object.assign(globalThis, { Buffer });
