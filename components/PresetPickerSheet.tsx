@@ -106,7 +106,9 @@ export function PresetPickerSheet({
       isVisible={isVisible}
       onDismiss={onDismiss}
       title="Choose a preset"
-      footer={canManage && <AppButton label="New preset" icon="plus" onPress={createPreset} />}
+      footer={
+        canManage && <AppButton label="New preset" icon="plus" variant="tonal" onPress={createPreset} />
+      }
     >
       <PresetRow
         title="No preset"

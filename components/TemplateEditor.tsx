@@ -34,7 +34,7 @@ export function TemplateEditor({ onChange, inputRef, ...input }: TemplateEditorP
   // Controls the selection only from an insertion to the input's next event; typing would race with it.
   const [insertedSelection, setInsertedSelection] = useState<TextSelection>();
 
-  const fields = [...(preset?.entries ?? []), ...(project?.workFields ?? [])];
+  const fields = [...(project?.workFields ?? []), ...(preset?.entries ?? [])];
   const labelsByKey = new Map(fields.map(({ key, label }) => [key, label]));
   const fieldTokens = [...labelsByKey].map(([key, label]) => ({ text: formatFieldToken(key), label }));
   const absentKey = listTemplateFieldKeys(template).find((key) => !labelsByKey.has(key));
@@ -51,6 +51,21 @@ export function TemplateEditor({ onChange, inputRef, ...input }: TemplateEditorP
 
   return (
     <View style={styles.editor}>
+      {/* Above the input, where the keyboard does not cover it. */}
+      <View accessible style={styles.example}>
+        <AppText variant="caption" color={colors.secondaryText}>
+          Next photo
+        </AppText>
+        {error === null ? (
+          <AppText variant="mono" color={colors.heading}>
+            {nextFileName}
+          </AppText>
+        ) : (
+          <AppText variant="bodySmall" color={colors.secondaryText}>
+            Fix the template to see its name.
+          </AppText>
+        )}
+      </View>
       <TextField
         ref={inputRef}
         label="Template"
@@ -87,20 +102,6 @@ export function TemplateEditor({ onChange, inputRef, ...input }: TemplateEditorP
             onPress={() => addToken(text)}
           />
         ))}
-      </View>
-      <View accessible style={styles.example}>
-        <AppText variant="caption" color={colors.secondaryText}>
-          Next photo
-        </AppText>
-        {error === null ? (
-          <AppText variant="mono" color={colors.heading}>
-            {nextFileName}
-          </AppText>
-        ) : (
-          <AppText variant="bodySmall" color={colors.secondaryText}>
-            Fix the template to see its name.
-          </AppText>
-        )}
       </View>
     </View>
   );

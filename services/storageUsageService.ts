@@ -1,4 +1,5 @@
 import type { DeviceServices } from "../types/device";
+import { getExportsDirectoryUri } from "./exportFiles";
 import { getMediaDirectoryUri, getThumbnailDirectoryUri } from "./mediaPaths";
 import { getTemporaryRootUri } from "./temporaryFileService";
 
@@ -10,11 +11,7 @@ export interface StorageUsage {
 
 /** Not the whole cache directory: the camera's output directory may hold captures that await recovery. */
 function listDerivedDirectoryUris(device: DeviceServices): string[] {
-  return [
-    getTemporaryRootUri(device),
-    getThumbnailDirectoryUri(device),
-    `${device.fileStore.cacheDirectory}exports/`,
-  ];
+  return [getTemporaryRootUri(device), getThumbnailDirectoryUri(device), getExportsDirectoryUri(device)];
 }
 
 export async function measureStorageUsage(device: DeviceServices): Promise<StorageUsage> {

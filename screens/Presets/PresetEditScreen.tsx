@@ -40,16 +40,15 @@ export function PresetEditScreen({ navigation, route }: RootScreenProps<"PresetE
   const templateRef = useRef<TextInput>(null);
   const entries = listFormEntries(form, context);
 
-  function leaveWithToast(message: string): void {
+  function leaveScreen(): void {
     discardGuard.allowLeaving();
     navigation.goBack();
-    showToast(message);
   }
 
   function commitPreset(): void {
     const { id } = dispatch(savePreset(toPresetValues(form, context), preset?.id ?? null));
     if (route.params.activatesPreset) dispatch(settingsChanged({ activePresetId: id }));
-    leaveWithToast("Preset saved");
+    leaveScreen();
   }
 
   /** Focusing an invalid field scrolls it into view. */
@@ -72,7 +71,8 @@ export function PresetEditScreen({ navigation, route }: RootScreenProps<"PresetE
   function confirmDelete(presetId: string): void {
     setIsConfirmingDelete(false);
     dispatch(deletePreset(presetId));
-    leaveWithToast("Preset deleted");
+    leaveScreen();
+    showToast("Preset deleted");
   }
 
   return (

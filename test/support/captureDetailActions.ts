@@ -9,11 +9,11 @@ type User = ReturnType<typeof userEvent.setup>;
 
 export const DISCLAIMER_PATTERN = /not legal proof, certification or a guarantee against alteration/;
 
-export function getButton(name: string) {
+export function getButton(name: string | RegExp) {
   return screen.getByRole("button", { name });
 }
 
-export async function pressButton(user: User, name: string) {
+export async function pressButton(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("button", { name }));
 }
 
