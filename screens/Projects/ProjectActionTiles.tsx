@@ -17,7 +17,8 @@ interface ActionTileProps {
 
 interface ProjectActionTilesProps {
   projectId: string | null;
-  hasCaptures: boolean;
+  /** Enables the actions on all of the project's captures. */
+  canUseCaptures: boolean;
 }
 
 function ActionTile({ label, icon, isDisabled, onPress }: ActionTileProps): ReactElement {
@@ -37,26 +38,26 @@ function ActionTile({ label, icon, isDisabled, onPress }: ActionTileProps): Reac
   );
 }
 
-export function ProjectActionTiles({ projectId, hasCaptures }: ProjectActionTilesProps): ReactElement {
+export function ProjectActionTiles({ projectId, canUseCaptures }: ProjectActionTilesProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.tiles}>
       <ActionTile
         label="Export PDF"
         icon="file-document-outline"
-        isDisabled={!hasCaptures}
+        isDisabled={!canUseCaptures}
         onPress={() => navigation.navigate("Export", { type: "pdf", projectId })}
       />
       <ActionTile
         label="Export ZIP"
         icon="folder-zip-outline"
-        isDisabled={!hasCaptures}
+        isDisabled={!canUseCaptures}
         onPress={() => navigation.navigate("Export", { type: "zip", projectId })}
       />
       <ActionTile
         label="Compare"
         icon="compare"
-        isDisabled={!hasCaptures}
+        isDisabled={!canUseCaptures}
         onPress={() => navigation.navigate("Compare", { projectId })}
       />
       {projectId !== null && (

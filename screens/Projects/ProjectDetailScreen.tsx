@@ -97,7 +97,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
   ) : (
     <View style={styles.header}>
       <ProjectBanner project={project} onVerifyAll={verifyAll} />
-      <ProjectActionTiles projectId={projectId} hasCaptures={hasCaptures} />
+      <ProjectActionTiles projectId={projectId} canUseCaptures={hasCaptures && !isSelecting} />
       <PairList projectId={projectId} />
     </View>
   );
