@@ -1,4 +1,4 @@
-import { act, screen, type userEvent } from "@testing-library/react-native";
+import { act, screen, waitFor, type userEvent } from "@testing-library/react-native";
 
 import { selectAllCaptures } from "../../store/capturesSlice";
 import { flushPromises } from "./flushPromises";
@@ -27,6 +27,25 @@ export function queryDetailsSheet() {
 export async function capturePhoto(user: User) {
   await pressShutter(user);
   await findDetailsSheet();
+}
+
+/** Switches to video mode, and resolves once the camera is recording. */
+export async function startRecording(user: User, device: TestDevice) {
+  await user.press(screen.getByRole("radio", { name: "Video" }));
+  await user.press(screen.getByRole("button", { name: "Start recording" }));
+  await waitFor(() => expect(device.camera.isRecording()).toBe(true));
+}
+
+/** Resolves once the video is saved and "Add details" is open. */
+export async function stopRecording(user: User) {
+  await user.press(screen.getByRole("button", { name: "Stop recording" }));
+  await findDetailsSheet();
+}
+
+/** Opens the picker of `kind` from the camera or from Edit details, and chooses `optionName`. */
+export async function pickOption(user: User, kind: "Project" | "Preset", optionName: string) {
+  await user.press(await screen.findByRole("button", { name: new RegExp(`^${kind}[:,] `) }));
+  await user.press(await screen.findByRole("radio", { name: new RegExp(`^${optionName}, `) }));
 }
 
 /** Resolves with the captures that a new launch finds, oldest first. */

@@ -29,3 +29,29 @@ test("a camera that has not started 10 s after the press fails every queued call
   expect(await results).toMatchObject([{ status: "rejected" }, { status: "rejected" }]);
   expect(camera.getStatus()).toBe("failed");
 });
+
+function setUpRecorder() {
+  const camera = createCameraController();
+  const handle = { capturePhoto: jest.fn(), startRecording: jest.fn(), stopRecording: jest.fn() };
+  camera.setHandle(handle);
+  return { camera, handle, stopController: new AbortController() };
+}
+
+test("a recording that is stopped while the camera starts never begins", async () => {
+  const { camera, handle, stopController } = setUpRecorder();
+
+  const cameraCall = camera.startRecording(1000, stopController.signal);
+  stopController.abort();
+  camera.setStatus("ready");
+
+  await expect(cameraCall).rejects.toThrow("before the recording started");
+  expect(handle.startRecording).not.toHaveBeenCalled();
+});
+
+test("a maxSizeBytes of 0 is refused instead of recording without a limit", async () => {
+  const { camera, handle, stopController } = setUpRecorder();
+  camera.setStatus("ready");
+
+  await expect(camera.startRecording(0, stopController.signal)).rejects.toThrow("maxSizeBytes=0");
+  expect(handle.startRecording).not.toHaveBeenCalled();
+});

@@ -103,6 +103,14 @@ describe("camera denied", () => {
     expect(await screen.findByRole("button", { name: "Take photo" })).toBeEnabled();
   });
 
+  test.each(["Projects", "Settings"])("still leads to %s", async (name) => {
+    const { user } = await setUpDeniedCamera();
+
+    await user.press(screen.getByRole("button", { name }));
+
+    expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+  });
+
   test("still leads to the Library", async () => {
     const { user } = await setUpDeniedCamera();
 
