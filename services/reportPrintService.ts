@@ -4,19 +4,12 @@ import { PAPER_SIZES } from "../domain/report/paper";
 import { layOutReport, renderReportHtml } from "../domain/report/reportHtml";
 import type { DeviceServices } from "../types/device";
 import type { Report, ReportFonts } from "../types/report";
+import { assertNotAborted, rejectOnAbort } from "./abortSignals";
 import { attempt } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 /** Concurrent jobs hang the printer, and a cancelled job runs on until it ends or the printer times out. */
 const limitPrintJobs = pLimit(1);
-
-export function assertNotAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error("The report's signal was aborted");
-}
-
-function waitForAbort(signal: AbortSignal | undefined): Promise<void> {
-  return new Promise((resolve) => signal?.addEventListener("abort", () => resolve()));
-}
 
 async function readFonts({ fontFiles }: DeviceServices): Promise<ReportFonts> {
   return {
@@ -41,7 +34,6 @@ export async function printReport(
   const html = renderReportHtml(pages, report.options, await readFonts(device));
   const directoryUri = createTemporaryDirectoryUri(device);
   const printedUri = `${directoryUri}report.pdf`;
-  assertNotAborted(signal);
 
   const printing = limitPrintJobs(async () => {
     try {
@@ -57,7 +49,6 @@ export async function printReport(
       await attempt(fileStore.remove(directoryUri));
     }
   });
-  await Promise.race([printing, waitForAbort(signal)]);
-  assertNotAborted(signal);
+  await rejectOnAbort(printing, signal);
   return pages.length;
 }

@@ -8,9 +8,9 @@ import type { DeviceServices } from "../types/device";
 import type { Capture, ComparePair, StampField, Verification } from "../types/records";
 import type { Report, ReportEntry, ReportOptions, ReportPair } from "../types/report";
 import type { TaskOptions } from "../types/tasks";
+import { assertNotAborted } from "./abortSignals";
 import { verifyCapture } from "./integrityService";
 import { createReportImage } from "./reportImageService";
-import { assertNotAborted } from "./reportPrintService";
 import { attempt, runForEach } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 

@@ -1,13 +1,11 @@
 import type { Report, ReportEntry } from "../../types/report";
 import { formatLocation } from "../location";
-import { formatDuration } from "../text";
 import { formatDateTime, formatFullTimestamp, formatTime } from "../timestamps";
 import { listFieldEntries } from "../workFields";
 import {
   type Box,
   createColumn,
   createHeading,
-  createImage,
   createLines,
   createRow,
   createText,
@@ -15,14 +13,24 @@ import {
   stackBoxes,
   wrapLines,
 } from "./boxes";
-import { createCaptionHead, FIGURE_GAP, getHalfPageHeight, renderBadge, renderCaptionText } from "./figures";
+import {
+  createCaptionHead,
+  FIGURE_GAP,
+  createPicture,
+  getHalfPageSize,
+  renderBadge,
+  renderCaptionText,
+} from "./figures";
 import type { Block } from "./pagination";
 import type { Size } from "./paper";
+import { TEXT_STYLES } from "./styleSheet";
+import { measureWidthEm } from "./textWrapping";
 
 const COLUMN_GAP = 16;
-const LABEL_GAP = 6;
+const LABEL_GAP = 8;
 const ROW_GAP = 4;
-const LABEL_WIDTH_RATIO = 0.27;
+const MIN_LABEL_WIDTH = 48;
+const MAX_LABEL_WIDTH_RATIO = 0.4;
 /** A landscape photo takes this much of the page's width, and its details get a narrower column. */
 const MAX_IMAGE_WIDTH_RATIO = 0.6;
 /** A long note may continue on the next page after each group of this many lines. */
@@ -40,11 +48,6 @@ export function createEntryTitle(entry: ReportEntry, report: Report, width: numb
   return createCaptionHead(entry, tag ? [title, renderBadge(tag)] : [title], width);
 }
 
-/** "Video, 0:24" */
-export function formatVideoLabel({ capture: { durationMs } }: ReportEntry): string {
-  return durationMs === null ? "Video" : `Video, ${formatDuration(durationMs)}`;
-}
-
 function omitEmptyDetails(details: readonly { label: string; value: string | null }[]): Detail[] {
   return details.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
 }
@@ -59,16 +62,18 @@ function listContextDetails({ capture, projectName, presetName }: ReportEntry, r
 }
 
 function listFileDetails(entry: ReportEntry, report: Report): Detail[] {
-  const { kind, fileName, detailsEditedAt } = entry.capture;
+  const { fileName, detailsEditedAt } = entry.capture;
   return omitEmptyDetails([
-    { label: "Type", value: kind === "video" ? formatVideoLabel(entry) : null },
     { label: "File", value: fileName },
     { label: "Details edited", value: detailsEditedAt && formatDateTime(detailsEditedAt, report.timeFormat) },
   ]);
 }
 
 function createDetailRows(details: readonly Detail[], width: number): Box[] {
-  const labelWidth = width * LABEL_WIDTH_RATIO;
+  const labelWidths = details.map(
+    ({ label }) => Math.ceil(measureWidthEm(label) * TEXT_STYLES.label.fontSize) + 1,
+  );
+  const labelWidth = Math.min(width * MAX_LABEL_WIDTH_RATIO, Math.max(MIN_LABEL_WIDTH, ...labelWidths));
   const valueWidth = width - labelWidth - LABEL_GAP;
   return details.map(({ label, value }) =>
     createRow([
@@ -80,7 +85,8 @@ function createDetailRows(details: readonly Detail[], width: number): Box[] {
 }
 
 function createFullWidthBlocks({ capture, number }: ReportEntry, width: number): Block[] {
-  const continuationHeading = createHeading(`${number} · Details, continued`, width);
+  const noun = capture.kind === "video" ? "Video" : "Photo";
+  const continuationHeading = createHeading(`${noun} ${number}, continued`, width);
   const noteLines = capture.note ? wrapLines(capture.note, "note", width) : [];
   const noteBoxes = splitIntoChunks(noteLines, NOTE_CHUNK_LINE_COUNT).map((lines) =>
     createLines(lines, "note"),
@@ -99,28 +105,28 @@ function createFullWidthBlocks({ capture, number }: ReportEntry, width: number):
  */
 export function createDetailBlocks(entry: ReportEntry, report: Report, content: Size): Block[] {
   const { capture } = entry;
-  const halfPageHeight = getHalfPageHeight(content);
+  const halfPageHeight = getHalfPageSize(content).height;
   const bounds = { width: content.width * MAX_IMAGE_WIDTH_RATIO, height: halfPageHeight };
-  const picture = createImage(entry.image, capture.fileName, bounds);
+  const picture = createPicture(entry, bounds);
   const width = content.width - picture.width - COLUMN_GAP;
   const title = createEntryTitle(entry, report, width);
-  const contextRows = createDetailRows(listContextDetails(entry, report), width);
-  const fileRows = createDetailRows(listFileDetails(entry, report), width);
+  const contextDetails = listContextDetails(entry, report);
+  const fileDetails = listFileDetails(entry, report);
 
-  function createPictureBlock(boxes: readonly Box[]): Block {
-    const details = createColumn(stackBoxes(boxes, 2 * ROW_GAP), width);
-    return { ...createRow([picture, details], halfPageHeight), gapBefore: FIGURE_GAP };
+  function createPictureBlock(noteBoxes: readonly Box[], details: readonly Detail[]): Block {
+    const table = stackBoxes(createDetailRows(details, width), ROW_GAP);
+    const column = createColumn(stackBoxes([title, ...noteBoxes, table], 2 * ROW_GAP), width);
+    return { ...createRow([picture, column], halfPageHeight), gapBefore: FIGURE_GAP };
   }
 
-  const fieldRows = createDetailRows(listFieldEntries(capture), width);
-  const completeBlock = createPictureBlock([
-    title,
-    ...(capture.note ? [createText(capture.note, "note", width)] : []),
-    stackBoxes([...contextRows, ...fieldRows, ...fileRows], ROW_GAP),
+  const completeBlock = createPictureBlock(capture.note ? [createText(capture.note, "note", width)] : [], [
+    ...contextDetails,
+    ...listFieldEntries(capture),
+    ...fileDetails,
   ]);
-  if (completeBlock.height <= content.height - createHeading("", content.width).height)
-    return [completeBlock];
+  const maxHeight = content.height - createHeading("", content.width).height;
+  if (completeBlock.height <= maxHeight) return [completeBlock];
 
-  const pictureBlock = createPictureBlock([title, stackBoxes([...contextRows, ...fileRows], ROW_GAP)]);
+  const pictureBlock = createPictureBlock([], [...contextDetails, ...fileDetails]);
   return [{ ...pictureBlock, startsPage: true }, ...createFullWidthBlocks(entry, content.width)];
 }

@@ -15,7 +15,7 @@ import {
   stackBoxes,
   wrapLines,
 } from "./boxes";
-import { renderBadge } from "./figures";
+import { overlayBadge, renderBadge } from "./figures";
 import type { Size } from "./paper";
 
 export const DEFAULT_REPORT_TITLE = "Photo report";
@@ -99,8 +99,5 @@ export function createCoverPage(report: Report, { width, height }: Size): Box {
   const { image, capture } = report.cover;
   const photo = createCroppedImage(image, capture.fileName, { width, height: photoHeight });
   const badge = capture.lastVerify === "mismatch" ? renderBadge("mismatch") : "";
-  return stackBoxes(
-    [titleArea, { ...photo, html: `<div class="cover">${photo.html}${badge}</div>` }, factGrid],
-    GAP,
-  );
+  return stackBoxes([titleArea, overlayBadge(photo, badge), factGrid], GAP);
 }

@@ -1,15 +1,16 @@
 import type { Report, ReportEntry } from "../../types/report";
 import { formatDay, getDay } from "../timestamps";
 import { createHeading, createText, splitIntoChunks, stackBoxes } from "./boxes";
-import { createDetailBlocks, createEntryTitle, formatVideoLabel } from "./captureDetails";
-import { createFigureRow, type Figure } from "./figures";
+import { createDetailBlocks, createEntryTitle } from "./captureDetails";
+import { createFigureRow, type Figure, getHalfPageSize } from "./figures";
 import type { Block, Section } from "./pagination";
 import type { Size } from "./paper";
 
 function createGridFigure(entry: ReportEntry, report: Report): Figure {
   const { capture, projectName } = entry;
-  const videoTexts = capture.kind === "video" ? [`${formatVideoLabel(entry)} · ${capture.fileName}`] : [];
-  const texts = projectName === null ? videoTexts : [projectName, ...videoTexts];
+  const texts = [projectName, capture.kind === "video" ? capture.fileName : null].filter(
+    (text) => text !== null,
+  );
   return {
     entry,
     createCaption: (width) =>
@@ -24,7 +25,9 @@ function createDayBlocks(entries: readonly ReportEntry[], report: Report, conten
   if (report.options.hasDetails)
     return entries.flatMap((entry) => createDetailBlocks(entry, report, content));
   const figures = entries.map((entry) => createGridFigure(entry, report));
-  return splitIntoChunks(figures, 2).map((rowFigures) => createFigureRow(rowFigures, content));
+  return splitIntoChunks(figures, 2).map((rowFigures) =>
+    createFigureRow(rowFigures, getHalfPageSize(content)),
+  );
 }
 
 export function createDaySections(report: Report, content: Size): Section[] {

@@ -62,12 +62,12 @@ ${Object.entries(TEXT_STYLES).map(renderTextRule).join("\n")}
 .page + .page { page-break-before: always; }
 .row { display: flex; justify-content: space-between; align-items: flex-start; }
 .row > * { flex: none; }
-.centered { margin: 0 auto; }
+.pushedRight { margin-left: auto; }
 .end { text-align: right; }
 .crop { position: relative; overflow: hidden; border-radius: 4pt; }
 .crop img { position: absolute; }
-.cover { position: relative; }
-.cover .badge { position: absolute; top: 8pt; right: 8pt; }
+.badged { position: relative; }
+.badged .badge { position: absolute; top: 7pt; right: 7pt; }
 .brandRule { background: ${colors.brand}; }
 .hairline { background: ${colors.border}; }
 .caption { display: flex; align-items: center; white-space: nowrap; }
@@ -75,6 +75,7 @@ ${Object.entries(TEXT_STYLES).map(renderTextRule).join("\n")}
 .caption .strong { color: ${colors.heading}; }
 .badge { padding: 0 5pt; border: 0.75pt solid ${colors.inputBorder}; border-radius: 4pt; font-size: 8.5pt;
   line-height: 13pt; font-weight: 600; color: ${colors.heading}; }
+.badge.video { border-color: ${colors.heading}; background: ${colors.heading}; color: ${colors.textOnDark}; }
 .badge.after { border-color: ${colors.primary}; background: ${colors.primary}; color: ${colors.textOnDark}; }
 .badge.mismatch { border-color: ${colors.error}; background: ${colors.error}; color: ${colors.textOnDark}; }
 footer { position: absolute; left: ${SIDE_MARGIN}pt; right: ${SIDE_MARGIN}pt; bottom: 18pt; display: flex;

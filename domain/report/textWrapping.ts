@@ -41,7 +41,7 @@ function getCharacterWidth(character: string): number {
   return width;
 }
 
-function measureWidthEm(text: string): number {
+export function measureWidthEm(text: string): number {
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
   return width;

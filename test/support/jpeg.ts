@@ -38,3 +38,10 @@ export async function decodeImage(bytes: Uint8Array) {
     },
   };
 }
+
+/** Compresses far worse than any photo. */
+export async function createNoisyJpeg(width: number, height: number) {
+  const noise = { type: "gaussian", mean: 128, sigma: 90 } as const;
+  const image = sharp({ create: { width, height, channels: 3, background: "gray", noise } });
+  return new Uint8Array(await image.jpeg({ quality: 95 }).toBuffer());
+}
