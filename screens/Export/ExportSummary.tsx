@@ -20,7 +20,7 @@ function selectRows(state: RootState, { includedIds, skippedIds, mismatchedIds }
     { ...VERIFY_RESULT_STYLES.match, label: "Included", count: includedIds.length },
     {
       ...VERIFY_RESULT_STYLES.mismatch,
-      label: "Included and marked: mismatch",
+      label: "Of these, marked as mismatch",
       ...listFiles(selectCapturesByIds(state, mismatchedIds)),
     },
     {

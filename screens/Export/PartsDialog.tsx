@@ -19,7 +19,7 @@ export function PartsDialog({
       isVisible
       icon={EXPORT_LABELS.zip.icon}
       title={`This archive needs ${partCountText}`}
-      message={`These captures take about ${formatByteSize(sumEstimatedBytes(parts))} and don’t fit in one ZIP. Each part opens on its own, so keep all of them for a full copy.`}
+      message={`These captures take about ${formatByteSize(sumEstimatedBytes(parts))} and don’t fit in one ZIP. Each part opens on its own. Keep all of them for a full copy.`}
       confirmLabel={`Create ${partCountText}`}
       onConfirm={confirmation.confirm}
       onCancel={confirmation.cancel}

@@ -46,12 +46,13 @@ export function ProgressView({ request, progress, onCancel }: ProgressViewProps)
       picture={<ExportPicture request={request} />}
       title={title}
       message={describeStage(request.type, shownProgress)}
-      actions={<AppButton label="Cancel" variant="tonal" onPress={onCancel} />}
     >
       <Card isPadded>
         <ProgressMeter label={title} progress={shownProgress} />
+        {/* Not in the bottom bar, where the second tap of a double tap on Create would press it. */}
+        <AppButton label="Cancel" variant="tonal" onPress={onCancel} />
       </Card>
-      <Footnote text="Keep Chalkline open until this finishes. The screen will stay on." />
+      <Footnote text="Keep Chalkline open. The screen stays on until it’s done." />
       <ConfirmDialog
         isVisible={dialogProps.isVisible}
         isDestructive

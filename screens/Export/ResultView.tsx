@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
 import { ButtonRow } from "../../components/ButtonRow";
@@ -13,6 +14,9 @@ import { ExportPicture } from "./ExportPicture";
 import { ExportSummary } from "./ExportSummary";
 import { StatusLayout } from "./StatusLayout";
 import { useExportDelivery } from "./useExportDelivery";
+
+/** Below this window height the picture would push skipped and mismatched files out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 740;
 
 interface ResultViewProps {
   request: ExportRequest;
@@ -31,9 +35,12 @@ export function ResultView({ request, output }: ResultViewProps): ReactElement {
   const { files } = output;
   const { noun, icon } = EXPORT_LABELS[request.type];
   const reportFile = request.type === "pdf" ? files[0] : undefined;
+  const hasProblems = output.skippedIds.length + output.mismatchedIds.length > 0;
+  const { height, fontScale } = useWindowDimensions();
+  const isSpaceTight = height / fontScale < MIN_HEIGHT_FOR_PICTURE;
   return (
     <StatusLayout
-      picture={<ExportPicture request={request} />}
+      picture={!(hasProblems && isSpaceTight) && <ExportPicture request={request} />}
       title={`Your ${noun} is ready`}
       message={describeOutput(output)}
       actions={
@@ -50,16 +57,16 @@ export function ResultView({ request, output }: ResultViewProps): ReactElement {
     >
       <ExportSummary output={output} />
       {request.type === "zip" && (
-        <Notice message="This archive is still only on your phone. Share it, or save it to a drive, to keep a copy." />
+        <Notice message="To keep a copy off this phone, share the archive or save it to a drive." />
       )}
       {files.length > 1 && (
         <Card title="Parts">
-          {files.map((file) => (
+          {files.map((file, index) => (
             <ListRow
               key={file.fileName}
               icon={icon}
-              title={file.fileName}
-              subtitle={`${formatByteSize(file.sizeBytes)} · Share this part`}
+              title={`Share part ${index + 1} of ${files.length}`}
+              subtitle={formatByteSize(file.sizeBytes)}
               onPress={() => delivery.shareFiles([file])}
             />
           ))}

@@ -12,7 +12,7 @@ interface StatusLayoutProps {
   title: string;
   message: string;
   /** The buttons of the bottom bar. */
-  actions: ReactNode;
+  actions?: ReactNode;
   children?: ReactNode;
 }
 
@@ -41,7 +41,7 @@ export function StatusLayout({
         </View>
         {children}
       </ScreenScrollView>
-      <BottomBar>{actions}</BottomBar>
+      {actions && <BottomBar>{actions}</BottomBar>}
     </>
   );
 }

@@ -33,7 +33,7 @@ function describeStop(step: StoppedStep): StopDescription {
     return {
       icon: "stop-circle-outline",
       tone: "info",
-      title: "Export cancelled",
+      title: "Export canceled",
       message: `No ${noun} was made. Your captures are unchanged.`,
       retryLabel: "Start again",
     };
@@ -50,7 +50,7 @@ function describeStop(step: StoppedStep): StopDescription {
   if (step.error instanceof InsufficientSpaceError) {
     const { requiredBytes, freeSpaceBytes } = step.error;
     return {
-      icon: "harddisk-remove",
+      icon: "database-alert-outline",
       tone: "error",
       title: "Not enough storage",
       message: `This ${noun} needs about ${formatByteSize(requiredBytes)}, and your phone has ${formatByteSize(freeSpaceBytes)} left. Free up some space, delete a recent export or choose fewer captures.`,

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 
+import { getCommonValue } from "../../domain/commonValues";
 import { useAppStore } from "../../hooks/useAppStore";
 import type { RootStackParamList } from "../../navigation/routes";
 import { selectCaptureIds, selectCapturesByIds } from "../../store/capturesSlice";
@@ -43,11 +44,6 @@ function selectInitialIds(
   };
 }
 
-function getCommonProjectId(captures: readonly Capture[]): string | null {
-  const projectId = captures[0]?.projectId ?? null;
-  return captures.every((capture) => capture.projectId === projectId) ? projectId : null;
-}
-
 export function createRequest({ type, projectId, captureIds, reportOptions }: ExportForm): ExportRequest {
   return type === "pdf"
     ? { type, projectId, captureIds, options: reportOptions }
@@ -61,7 +57,10 @@ export function useExportForm(params: ExportParams): ExportForm {
   const [type, setType] = useState(params.type);
   const [captureIds, setCaptureIds] = useState(selectedIds);
   const captures = useMemo(() => selectCapturesByIds(store.getState(), captureIds), [store, captureIds]);
-  const projectId = useMemo(() => getCommonProjectId(captures), [captures]);
+  const projectId = useMemo(
+    () => getCommonValue(captures, (capture) => capture.projectId) ?? null,
+    [captures],
+  );
   const [reportOptions, setReportOptions] = useReportOptions(projectId);
   return {
     type,
