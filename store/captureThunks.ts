@@ -15,6 +15,7 @@ import type {
 import { createCaptureRecord } from "./captureNaming";
 import { selectCaptureNames } from "./captureSelectors";
 import { capturesAdded } from "./capturesSlice";
+import { flushChanges } from "./persistence";
 import { selectActivePreset } from "./presetsSlice";
 import { selectActiveProject, selectProjectById } from "./projectsSlice";
 import { saveSettled, saveStarted, selectLoadStatus } from "./sessionSlice";
@@ -92,9 +93,13 @@ export function saveCapture(draft: CaptureDraft, cameraFileUri: string): AppThun
       const capture = { ...draft, ...(await inspectOriginal(device, fileUri)) };
       const seq = selectLoadStatus(getState()) === "ready" ? await pendingSeq : null;
       const { projectName } = selectCaptureNames(getState(), draft);
-      // The record does not depend on the sidecar; recovery writes one that is missing.
-      await attempt(writeSidecar(device, { capture, projectName, seq }));
-      return dispatch(addRecord(capture, await pendingSeq));
+      const hasSidecar = await attempt(writeSidecar(device, { capture, projectName, seq }));
+      const record = dispatch(addRecord(capture, await pendingSeq));
+      // The capture counts as saved once its hash is on disk, in the sidecar or in the record.
+      if (!hasSidecar && !(await dispatch(flushChanges()))) {
+        throw new Error(`Neither the sidecar nor the record of capture "${draft.id}" could be written`);
+      }
+      return record;
     } finally {
       dispatch(saveSettled());
     }

@@ -93,6 +93,17 @@ test("adds no record if the file cannot be moved", async () => {
   expect(selectAllCaptures(store.getState())).toEqual([]);
 });
 
+test("does not report a capture saved while its hash is only in memory", async () => {
+  const { device, store } = await setUpStore();
+  const cameraFileUri = await device.camera.writePhoto();
+  jest.spyOn(device.fileStore, "write").mockRejectedValue(new Error("ENOSPC"));
+  jest.spyOn(device.keyValueStore, "set").mockRejectedValue(new Error("ENOSPC"));
+
+  const save = store.dispatch(saveCapture(store.dispatch(createDraft("photo", null)), cameraFileUri));
+
+  await expect(save).rejects.toThrow("Neither the sidecar nor the record");
+});
+
 test("keeps and numbers a press made while the library is loading", async () => {
   const { device, store: firstStore } = await setUpStore();
   await addCapture(firstStore, device);
