@@ -7,6 +7,11 @@ const MIN_HASH_PREFIX_LENGTH = 4;
 /** Returns the captures that match every word of `query`, in their order. */
 export type CaptureSearch = (captures: readonly Capture[], query: string) => readonly Capture[];
 
+/** Unicode normalization is slow on Hermes, and ASCII text does not need it. */
+function normalizeText(text: string): string {
+  return /[^ -~]/.test(text) ? normalizeSearchText(text) : text.toLowerCase();
+}
+
 /** Numbers are stored with a decimal point, so "1,5" also has to find "1.5". */
 function replaceDecimalComma(word: string): string {
   return word.replace(/(\d),(\d)/, "$1.$2");
@@ -18,7 +23,7 @@ function replaceDecimalComma(word: string): string {
  */
 export function createCaptureSearch(projects: readonly Project[], presets: readonly Preset[]): CaptureSearch {
   const namesById = new Map<string | null, string>(
-    [...projects, ...presets].map(({ id, name }) => [id, name]),
+    [...projects, ...presets].map(({ id, name }) => [id, normalizeText(name)]),
   );
   const textsByCapture = new WeakMap<Capture, string>();
 
@@ -26,8 +31,10 @@ export function createCaptureSearch(projects: readonly Project[], presets: reado
     const cachedText = textsByCapture.get(capture);
     if (cachedText !== undefined) return cachedText;
     const { note, fieldValues, projectId, presetId, presetName, fileName } = capture;
-    const names = [namesById.get(projectId), namesById.get(presetId) ?? presetName];
-    const text = normalizeSearchText([note, ...Object.values(fieldValues), ...names, fileName].join(" "));
+    const typedText = normalizeText([note, ...Object.values(fieldValues)].join(" "));
+    const presetText = namesById.get(presetId) ?? normalizeText(presetName ?? "");
+    // A file name is always ASCII.
+    const text = [typedText, namesById.get(projectId), presetText, fileName.toLowerCase()].join(" ");
     textsByCapture.set(capture, text);
     return text;
   }

@@ -12,11 +12,15 @@ export interface DayGroup {
  */
 export function groupByDay(captures: readonly Pick<Capture, "id" | "takenAt">[]): DayGroup[] {
   const groupsByDay = new Map<string, DayGroup>();
-  for (const { id, takenAt } of captures) {
-    const day = getDay(takenAt);
-    const group = groupsByDay.get(day);
-    if (group) group.captureIds.push(id);
-    else groupsByDay.set(day, { day, captureIds: [id] });
-  }
+  let group: DayGroup | undefined;
+  captures.forEach(({ id, takenAt }) => {
+    // Most captures have the day of the previous one, which saves a substring and a lookup.
+    if (group === undefined || !takenAt.startsWith(group.day)) {
+      const day = getDay(takenAt);
+      group = groupsByDay.get(day) ?? { day, captureIds: [] };
+      groupsByDay.set(day, group);
+    }
+    group.captureIds.push(id);
+  });
   return [...groupsByDay.values()].sort((a, b) => (a.day < b.day ? 1 : -1));
 }

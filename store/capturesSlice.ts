@@ -12,7 +12,7 @@ export const capturesRemoved = createAction<string[]>("captures/removed");
 
 const INITIAL_STATE: CapturesState = { ids: [], entities: {} };
 
-export function listCaptures(ids: readonly string[], entities: CapturesState["entities"]): Capture[] {
+function listCaptures(ids: readonly string[], entities: CapturesState["entities"]): Capture[] {
   return ids.map((id) => entities[id]).filter((capture) => capture !== undefined);
 }
 

@@ -23,6 +23,8 @@ export interface SuggestedCaptures {
 interface CaptureListProps {
   /** Newest first. Must keep its identity between renders, as must `suggested` and `onPressCapture`. */
   captureIds: readonly string[];
+  /** The records of `captureIds`. A caller that has them saves the list a lookup for each ID. */
+  captures?: readonly Capture[];
   /** Members of `captureIds` that are listed first, in a section of their own. */
   suggested?: SuggestedCaptures;
   layout?: LibraryLayout;
@@ -53,6 +55,7 @@ function buildSections(captures: readonly Capture[], suggested?: SuggestedCaptur
 /** A virtualized list of captures, grouped by day. */
 export function CaptureList({
   captureIds,
+  captures,
   suggested,
   layout = "timeline",
   selection,
@@ -64,10 +67,10 @@ export function CaptureList({
   const insets = useSafeAreaInsets();
 
   // `takenAt` never changes, so an edit or a verification renders its own row without regrouping the list.
-  const items = useMemo(
-    () => buildListItems(buildSections(selectCapturesByIds(store.getState(), captureIds), suggested), layout),
-    [captureIds, layout, store, suggested],
-  );
+  const items = useMemo(() => {
+    const listedCaptures = captures ?? selectCapturesByIds(store.getState(), captureIds);
+    return buildListItems(buildSections(listedCaptures, suggested), layout);
+  }, [captureIds, captures, layout, store, suggested]);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) => {

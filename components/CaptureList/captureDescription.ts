@@ -12,10 +12,10 @@ export function formatCaptureSummary(capture: Capture, projectName: string | nul
   return [projectName ?? NO_PROJECT_LABEL, capture.note?.replace(/\s+/g, " ")].filter(Boolean).join(" · ");
 }
 
-/** "Room: Kitchen · Circuit: 12" */
+/** "Room: Kitchen · Circuit: 12", with no line break between a label and its value. */
 export function formatFieldSummary(capture: Capture): string {
   return listFieldEntries(capture)
-    .map(({ label, value }) => `${label}: ${value}`)
+    .map(({ label, value }) => `${label}:\u00A0${value}`)
     .join(" · ");
 }
 

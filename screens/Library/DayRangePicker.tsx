@@ -1,18 +1,31 @@
 import { format } from "date-fns/format";
 import { useState, type ReactElement } from "react";
 import { Modal, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { Calendar } from "react-native-paper-dates";
 
 import { AppButton } from "../../components/AppButton";
 import { BottomBar } from "../../components/BottomBar";
 import { Screen } from "../../components/Screen";
 import { ScreenBar } from "../../components/ScreenBar";
-import { colors } from "../../constants/theme";
+import { PAPER_THEME } from "../../constants/libraryThemes";
+import { colors, typography } from "../../constants/theme";
 import { formatDayRange, type DayRange } from "../../domain/dayRanges";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectTimeFormat } from "../../store/settingsSlice";
 
 const TITLE = "Choose dates";
+
+/** The calendar sets its days in 12 points and dims its month names, which is too faint for sunlight. */
+const CALENDAR_THEME = {
+  ...PAPER_THEME,
+  colors: { ...PAPER_THEME.colors, onSurfaceVariant: colors.text },
+  fonts: {
+    ...PAPER_THEME.fonts,
+    bodySmall: { ...PAPER_THEME.fonts.bodySmall, ...typography.body },
+    titleSmall: { ...PAPER_THEME.fonts.titleSmall, ...typography.heading },
+  },
+};
 
 interface CalendarDates {
   startDate: Date | undefined;
@@ -52,7 +65,9 @@ export function DayRangePicker({ onConfirm, onClose }: DayRangePickerProps): Rea
           onLeadingPress={onClose}
         />
         <View style={styles.calendar}>
-          <Calendar mode="range" locale="en" {...dates} onChange={setDates} />
+          <ThemeProvider theme={CALENDAR_THEME}>
+            <Calendar mode="range" locale="en" {...dates} onChange={setDates} />
+          </ThemeProvider>
         </View>
         <BottomBar>
           <AppButton

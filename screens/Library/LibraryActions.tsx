@@ -16,7 +16,7 @@ interface LibraryActionsProps {
   onVerifyAll: () => Promise<void>;
 }
 
-/** At large text sizes Select moves into the menu, to leave room for the title. */
+/** At large text sizes Select is only in the menu, to leave room for the title. */
 export function LibraryActions({
   layout,
   isSearchOpen,
@@ -27,8 +27,10 @@ export function LibraryActions({
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const nextLayout = layout === "grid" ? "timeline" : "grid";
-  const selectItem: MenuItem = { label: "Select", icon: "checkbox-marked-circle-outline", onPress: onSelect };
-  const verifyItem: MenuItem = { label: "Verify all", icon: "shield-search", onPress: onVerifyAll };
+  const menuItems: MenuItem[] = [
+    { label: "Select", icon: "checkbox-marked-circle-outline", onPress: onSelect },
+    { label: "Verify all", icon: "shield-search", onPress: onVerifyAll },
+  ];
 
   return (
     <>
@@ -43,7 +45,7 @@ export function LibraryActions({
         onPress={() => dispatch(settingsChanged({ libraryLayout: nextLayout }))}
       />
       {!isLargeText && <AppButton label="Select" variant="text" isCompact onPress={onSelect} />}
-      <OverflowMenu items={isLargeText ? [selectItem, verifyItem] : [verifyItem]} />
+      <OverflowMenu items={menuItems} />
     </>
   );
 }

@@ -61,6 +61,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<"Library">): React
         // Changed criteria start at the top of their list.
         key={filters.criteriaKey}
         captureIds={visibleIds}
+        captures={filters.visibleCaptures}
         layout={layout}
         selection={selection}
         onPressCapture={openCapture}

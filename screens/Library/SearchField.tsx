@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppIconButton } from "../../components/AppIconButton";
 import { TextField } from "../../components/TextField";
 import { spacing } from "../../constants/theme";
+import { useSearchWarmUp } from "./useSearchWarmUp";
 
 interface SearchFieldProps {
   query: string;
@@ -11,6 +12,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+  useSearchWarmUp();
   return (
     <View style={styles.row}>
       <TextField

@@ -4,8 +4,9 @@ import { filterCaptures, hasCriteria, type CaptureFilter } from "../../domain/ca
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useProblemFilter } from "../../hooks/useProblemFilter";
-import { listCaptures, selectCaptureEntities } from "../../store/capturesSlice";
+import { selectAllCaptures } from "../../store/capturesSlice";
 import { selectCaptureSearch } from "../../store/searchSelectors";
+import type { Capture } from "../../types/records";
 
 export interface LibraryFilters {
   filter: CaptureFilter;
@@ -21,6 +22,8 @@ export interface LibraryFilters {
   clearAll: () => void;
   /** Newest first. It is `captureIds` itself while nothing narrows the list. */
   visibleIds: string[];
+  /** The records of `visibleIds`, if a filter or a search had to read them. */
+  visibleCaptures: readonly Capture[] | undefined;
   /** Changes with the criteria that `visibleIds` reflects. */
   criteriaKey: string;
 }
@@ -35,14 +38,18 @@ export function useLibraryFilters(captureIds: string[]): LibraryFilters {
 
   // An unfiltered list does not depend on the records, so edits and verifications leave it alone.
   const isFiltered = hasCriteria(filter) || searchText !== "";
-  const entities = useFocusedSelector((state) => (isFiltered ? selectCaptureEntities(state) : null));
+  const state = useFocusedSelector((currentState) => (isFiltered ? currentState : null));
+  const allCaptures = state && selectAllCaptures(state);
   const searchCaptures = useFocusedSelector(selectCaptureSearch);
+  const problemIds = problemFilter.isActive ? problemFilter.visibleIds : null;
 
-  const visibleIds = useMemo(() => {
-    if (entities === null) return problemFilter.visibleIds;
-    const captures = listCaptures(problemFilter.visibleIds, entities);
-    return searchCaptures(filterCaptures(captures, filter), searchText).map(({ id }) => id);
-  }, [entities, filter, problemFilter.visibleIds, searchCaptures, searchText]);
+  const matches = useMemo(() => {
+    if (allCaptures === null) return undefined;
+    const problemIdSet = problemIds && new Set(problemIds);
+    const captures = problemIdSet ? allCaptures.filter(({ id }) => problemIdSet.has(id)) : allCaptures;
+    return searchCaptures(filterCaptures(captures, filter), searchText);
+  }, [allCaptures, filter, problemIds, searchCaptures, searchText]);
+  const matchingIds = useMemo(() => matches?.map(({ id }) => id), [matches]);
 
   function clearAll(): void {
     setFilter({});
@@ -62,7 +69,8 @@ export function useLibraryFilters(captureIds: string[]): LibraryFilters {
     },
     clearProblems: problemFilter.clear,
     clearAll,
-    visibleIds,
+    visibleIds: matchingIds ?? problemFilter.visibleIds,
+    visibleCaptures: matches,
     criteriaKey: JSON.stringify([filter, searchText, problemFilter.isActive]),
   };
 }

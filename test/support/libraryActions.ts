@@ -46,6 +46,7 @@ export async function openLibraryWith(
     captures,
     user,
     pressControl,
+    startSelection: () => chooseMenuItem(user, "Select"),
     pressButton: (name: string | RegExp) => pressControl("button", name),
   };
 }

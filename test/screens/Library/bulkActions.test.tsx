@@ -15,7 +15,7 @@ const PROJECT = buildProject({
 
 async function selectAllOf(drafts: Partial<CaptureDraft>[]) {
   const library = await openLibraryWith(drafts, (store) => store.dispatch(projectSaved(PROJECT)));
-  await library.pressButton("Select");
+  await library.startSelection();
   await library.pressButton("Select all");
   return library;
 }
@@ -121,11 +121,11 @@ test("Back asks before it discards an edit", async () => {
 });
 
 test("Delete warns about the pairs that go with the selection, then ends it", async () => {
-  const { pressButton, pressControl } = await openLibraryWith(
+  const { pressButton, pressControl, startSelection } = await openLibraryWith(
     [{ id: "before" }, { id: "after" }, {}],
     (store) => store.dispatch(pairSaved(buildPair({ beforeId: "before", afterId: "after" }))),
   );
-  await pressButton("Select");
+  await startSelection();
   await pressControl("checkbox", /^Photo, 9:01/);
   await pressControl("checkbox", /^Photo, 9:03/);
 

@@ -22,9 +22,9 @@ test("a long press starts a selection, in which a press selects instead of openi
 });
 
 test("the actions are disabled until something is selected", async () => {
-  const { pressButton, pressControl } = await setUpLibrary();
+  const { pressControl, startSelection } = await setUpLibrary();
 
-  await pressButton("Select");
+  await startSelection();
   expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
   await pressControl("checkbox", /^Video/);
 
@@ -32,8 +32,8 @@ test("the actions are disabled until something is selected", async () => {
 });
 
 test("a day's heading selects that day", async () => {
-  const { pressButton, pressControl } = await setUpLibrary();
-  await pressButton("Select");
+  const { pressControl, startSelection } = await setUpLibrary();
+  await startSelection();
 
   await pressControl("checkbox", "Today, 2 captures");
 
@@ -42,9 +42,9 @@ test("a day's heading selects that day", async () => {
 });
 
 test("Select all selects only what the filters show", async () => {
-  const { pressButton, pressControl } = await setUpLibrary();
+  const { pressButton, pressControl, startSelection } = await setUpLibrary();
   await pressControl("tab", "Photos");
-  await pressButton("Select");
+  await startSelection();
 
   await pressButton("Select all");
 
@@ -53,8 +53,8 @@ test("Select all selects only what the filters show", async () => {
 });
 
 test("a filter deselects the captures that it hides", async () => {
-  const { pressButton, pressControl } = await setUpLibrary();
-  await pressButton("Select");
+  const { pressButton, pressControl, startSelection } = await setUpLibrary();
+  await startSelection();
   await pressButton("Select all");
 
   await pressControl("tab", "Videos");
@@ -64,8 +64,8 @@ test("a filter deselects the captures that it hides", async () => {
 });
 
 test("Back ends the selection before it leaves the Library", async () => {
-  const { pressButton } = await setUpLibrary();
-  await pressButton("Select");
+  const { startSelection } = await setUpLibrary();
+  await startSelection();
 
   await pressBack();
 
@@ -73,9 +73,9 @@ test("Back ends the selection before it leaves the Library", async () => {
 });
 
 test("selecting a tile renders no other tile", async () => {
-  const { device, captures, pressButton, pressControl } = await setUpLibrary();
+  const { device, captures, pressButton, pressControl, startSelection } = await setUpLibrary();
   await pressButton("Show as grid");
-  await pressButton("Select");
+  await startSelection();
   await waitFor(() => expect(screen.getAllByTestId("thumbnail-ready")).toHaveLength(3));
   // A thumbnail reads ImageView each time that its tile renders.
   const { ImageView } = device.imageTools;
