@@ -34,7 +34,7 @@ export const screenStates: ScreenState[] = [
     steps: async (page) => {
       await openPresetEdit(page, "Edit Electrical");
       await page.getByRole("textbox", { name: "Template" }).fill("{date:YYYYMMDD}_{client}");
-      await page.getByText("Next photo").scrollIntoViewIfNeeded();
+      await getButton(page, "Insert Permit").scrollIntoViewIfNeeded();
     },
   },
   {
