@@ -31,3 +31,15 @@ export function toLabeledValues(entries: readonly FieldEntry[]): LabeledValues {
 export function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
   return workFields.map(({ key, label, defaultValue }) => ({ key, label, value: defaultValue ?? "" }));
 }
+
+/** Applies `overrides` in order to the fields' defaults. A defined field keeps its current label. */
+export function mergeStartingValues(
+  workFields: readonly WorkFieldDef[],
+  overrides: readonly (LabeledValues | null | undefined)[],
+): LabeledValues {
+  const labelByKey = new Map(workFields.map(({ key, label }) => [key, label]));
+  const overridingEntries = overrides
+    .flatMap((values) => (values ? listFieldEntries(values) : []))
+    .map((entry) => ({ ...entry, label: labelByKey.get(entry.key) ?? entry.label }));
+  return toLabeledValues([...listDefaultEntries(workFields), ...overridingEntries]);
+}

@@ -1,6 +1,6 @@
 import { getRecentFix } from "../domain/location";
 import { createTimestamp, getDay } from "../domain/timestamps";
-import { listDefaultEntries, listFieldEntries, toLabeledValues } from "../domain/workFields";
+import { mergeStartingValues } from "../domain/workFields";
 import { inspectOriginal, moveToMediaDirectory } from "../services/originalService";
 import { writeSidecar } from "../services/sidecarService";
 import { attempt } from "../services/tasks";
@@ -41,11 +41,7 @@ export function selectNextDetails(
     presetId: preset?.id ?? null,
     presetName: preset?.name ?? null,
     filenameTemplate: preset?.filenameTemplate ?? state.settings.defaultTemplate,
-    ...toLabeledValues([
-      ...listDefaultEntries(project?.workFields ?? []),
-      ...(preset ? listFieldEntries(preset) : []),
-      ...(keptDetails ? listFieldEntries(keptDetails) : []),
-    ]),
+    ...mergeStartingValues(project?.workFields ?? [], [preset, keptDetails]),
     note: null,
     tag: keptDetails?.tag ?? null,
   };

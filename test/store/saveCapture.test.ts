@@ -154,3 +154,14 @@ test("applies the project's defaults, then the preset's values, then the kept va
 
   expect(draft.fieldValues).toEqual({ a: "project", b: "preset", c: "kept" });
 });
+
+test("labels a preset's value with the field's current name", async () => {
+  const { store } = await setUpStore();
+  const project = buildProject({ workFields: [buildWorkField({ key: "room", label: "Area" })] });
+  const preset = buildPreset({ fieldValues: { room: "Hall" }, fieldLabels: { room: "Room" } });
+  store.dispatch(projectSaved(project));
+  store.dispatch(presetSaved(preset));
+  store.dispatch(settingsChanged({ activeProjectId: project.id, activePresetId: preset.id }));
+
+  expect(store.dispatch(createDraft("photo", null)).fieldLabels).toEqual({ room: "Area" });
+});
