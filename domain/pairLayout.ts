@@ -14,6 +14,8 @@ export interface PairLayout extends Record<CaptureTag, Rect> {
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 /** A row reads more naturally as Before and After, so a column is used only if it is this much larger. */
 const MIN_COLUMN_AREA_GAIN = 1.25;
+/** A slider that is at least this wide takes the full width, since a slight crop looks better than thin margins. */
+const MIN_FULL_WIDTH_FRACTION = 0.94;
 
 export function getAspectRatio(size: PixelSize | undefined): number {
   return size && size.width > 0 && size.height > 0 ? size.width / size.height : DEFAULT_ASPECT_RATIO;
@@ -64,7 +66,11 @@ export function layOutPair(
 export function getSliderSize(before: PixelSize, after: PixelSize, bounds: PixelSize): PixelSize {
   const aspectRatio = Math.sqrt(getAspectRatio(before) * getAspectRatio(after));
   const width = Math.min(bounds.width, bounds.height * aspectRatio);
-  return { width: Math.round(width), height: Math.round(width / aspectRatio) };
+  const isNearlyFullWidth = width >= bounds.width * MIN_FULL_WIDTH_FRACTION;
+  return {
+    width: Math.round(isNearlyFullWidth ? bounds.width : width),
+    height: Math.round(width / aspectRatio),
+  };
 }
 
 /** Returns the smallest size with the photo's shape that covers `frameSize`. */

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { FilterMode, MipmapMode, SkCanvas, SkImage } from "@shopify/react-native-skia";
 
 import { TAG_LABELS } from "../constants/messages";
 import { colors } from "../constants/theme";
@@ -22,8 +22,9 @@ const HEADING_STYLE = {
 } as const;
 const HEADING_PADDING = 44;
 const MAX_HEADING_LINE_COUNT = 2;
-/** The Mitchell filter's B and C. The default sampling is nearest-neighbor, which leaves jagged edges. */
-const CUBIC_COEFFICIENT = 1 / 3;
+/** `FilterMode.Linear` and `MipmapMode.None`. Importing the enums' values would load the native module. */
+const LINEAR_FILTER: FilterMode = 1;
+const NO_MIPMAP: MipmapMode = 0;
 
 const LABEL_COLORS: Record<CaptureTag, { background: string; foreground: string }> = {
   before: { background: colors.surface, foreground: colors.heading },
@@ -34,17 +35,10 @@ function getImageSize(image: SkImage): PixelSize {
   return { width: image.width(), height: image.height() };
 }
 
-function drawPhoto({ skia, track }: SkiaScope, canvas: SkCanvas, image: SkImage, rect: Rect): void {
+function drawPhoto({ skia }: SkiaScope, canvas: SkCanvas, image: SkImage, rect: Rect): void {
   const source = skia.XYWHRect(0, 0, image.width(), image.height());
   const destination = skia.XYWHRect(0, 0, rect.width, rect.height);
-  canvas.drawImageRectCubic(
-    image,
-    source,
-    destination,
-    CUBIC_COEFFICIENT,
-    CUBIC_COEFFICIENT,
-    track(skia.Paint()),
-  );
+  canvas.drawImageRectOptions(image, source, destination, LINEAR_FILTER, NO_MIPMAP);
 }
 
 function drawLabel(scope: SkiaScope, canvas: SkCanvas, side: CaptureTag, photoSize: PixelSize): void {

@@ -6,7 +6,7 @@ import type { StagedFile } from "../types/sharing";
 import type { TaskOptions } from "../types/tasks";
 import { renderComposite } from "./compositeDrawing";
 import { getOriginalUri } from "./mediaPaths";
-import { InsufficientSpaceError } from "./shareService";
+import { assertFreeSpace } from "./shareService";
 import { decodeImage, runWithSkia } from "./skiaService";
 import { attempt } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
@@ -33,8 +33,7 @@ export async function writeComposite(
   { signal, onProgress }: TaskOptions,
 ): Promise<CompositeFile | null> {
   const { fileStore, imageTools } = device;
-  const freeSpaceBytes = await fileStore.getFreeSpaceBytes();
-  if (REQUIRED_BYTES > freeSpaceBytes) throw new InsufficientSpaceError(REQUIRED_BYTES, freeSpaceBytes);
+  await assertFreeSpace(device, REQUIRED_BYTES);
 
   const directoryUri = createTemporaryDirectoryUri(device);
   const resizedUris = { before: `${directoryUri}before.jpg`, after: `${directoryUri}after.jpg` };

@@ -22,6 +22,12 @@ export class InsufficientSpaceError extends Error {
   }
 }
 
+/** Rejects with `InsufficientSpaceError` if less than `requiredBytes` is free. */
+export async function assertFreeSpace({ fileStore }: DeviceServices, requiredBytes: number): Promise<void> {
+  const freeSpaceBytes = await fileStore.getFreeSpaceBytes();
+  if (requiredBytes > freeSpaceBytes) throw new InsufficientSpaceError(requiredBytes, freeSpaceBytes);
+}
+
 interface SaveResult {
   savedFiles: StagedFile[];
   failedFiles: StagedFile[];
@@ -50,9 +56,7 @@ export async function stageFiles(
   taskOptions: TaskOptions,
 ): Promise<StagingResult> {
   const { fileStore } = device;
-  const requiredBytes = estimateRequiredBytes(captures, options);
-  const freeSpaceBytes = await fileStore.getFreeSpaceBytes();
-  if (requiredBytes > freeSpaceBytes) throw new InsufficientSpaceError(requiredBytes, freeSpaceBytes);
+  await assertFreeSpace(device, estimateRequiredBytes(captures, options));
 
   const directoryUri = createTemporaryDirectoryUri(device);
   const takenNames = new Set<string>();

@@ -1,48 +1,29 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 
-import { EmptyState } from "../../components/EmptyState";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { Screen } from "../../components/Screen";
 import { ScreenBar } from "../../components/ScreenBar";
+import { isValidPair } from "../../domain/pairs";
 import { useAppSelector } from "../../hooks/useAppStore";
 import type { RootScreenProps } from "../../navigation/routes";
 import { selectScopeCaptures } from "../../store/compareSelectors";
 import { selectLoadStatus } from "../../store/sessionSlice";
 import { CompareContent } from "./CompareContent";
+import { CompareEmptyState } from "./CompareEmptyState";
 
-export function CompareScreen({ navigation, route }: RootScreenProps<"Compare">): ReactElement {
+export function CompareScreen({ route: { params } }: RootScreenProps<"Compare">): ReactElement {
   const isLoaded = useAppSelector(selectLoadStatus) === "ready";
-  const captures = useAppSelector((state) => selectScopeCaptures(state, route.params.projectId));
-  const [firstPhoto, secondPhoto] = useMemo(
-    () => captures.filter(({ kind }) => kind === "photo"),
-    [captures],
-  );
+  const captures = useAppSelector((state) => selectScopeCaptures(state, params.projectId));
+  const firstPhoto = captures.find(({ kind }) => kind === "photo");
+  const hasTwoPhotos =
+    firstPhoto !== undefined && captures.some((capture) => isValidPair(firstPhoto, capture));
 
-  if (isLoaded && secondPhoto) return <CompareContent params={route.params} />;
-
-  const isBeforeAvailable = firstPhoto && firstPhoto.tag !== "after" && firstPhoto.lastVerify !== "missing";
+  if (isLoaded && hasTwoPhotos) return <CompareContent params={params} />;
   return (
     <Screen>
       <ScreenBar title="Compare" />
       {isLoaded ? (
-        <EmptyState
-          icon="compare"
-          title="Two photos needed"
-          message={
-            isBeforeAvailable
-              ? "You have one so far. When the work is done, take the After photo from the same spot."
-              : "Take one photo before the work and one after, then compare them here."
-          }
-          action={
-            isBeforeAvailable
-              ? {
-                  label: "Take the After photo",
-                  icon: "camera-outline",
-                  onPress: () => navigation.replace("Camera", { beforeId: firstPhoto.id }),
-                }
-              : { label: "Open camera", icon: "camera-outline", onPress: () => navigation.popTo("Camera") }
-          }
-        />
+        <CompareEmptyState projectId={params.projectId} photo={firstPhoto} />
       ) : (
         <ListSkeleton label="Loading photos" />
       )}
