@@ -8,16 +8,17 @@ import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from "../../constants/them
 interface OverlayLabelProps {
   icon: IconName;
   text: string;
+  variant?: "label" | "caption";
   style?: StyleProp<ViewStyle>;
 }
 
 /** A short statement on a dark panel, which is readable over the live picture. */
-export function OverlayLabel({ icon, text, style }: OverlayLabelProps): ReactElement {
+export function OverlayLabel({ icon, text, variant = "label", style }: OverlayLabelProps): ReactElement {
   return (
     <View style={[styles.label, style]}>
       <Icon name={icon} size={18} color={colors.textOnDark} />
       <AppText
-        variant="label"
+        variant={variant}
         color={colors.textOnDark}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}

@@ -42,6 +42,7 @@ export function VideoModeNotices({ audio }: { audio: VideoAudio }): ReactElement
       )}
       <OverlayLabel
         icon="information-outline"
+        variant="caption"
         text="The stamp is saved with the details, not drawn on the video."
       />
     </>
