@@ -1,5 +1,6 @@
 import type { Capture, CaptureKind, CaptureTag } from "../types/records";
 import type { DayRange } from "./dayRanges";
+import { getDay } from "./timestamps";
 
 /** An undefined property matches every capture; null matches those that have no such value. */
 export interface CaptureFilter {
@@ -14,9 +15,9 @@ export function hasCriteria(filter: CaptureFilter): boolean {
   return Object.values(filter).some((value) => value !== undefined);
 }
 
-/** A timestamp starts with its day in its own offset, so it sorts after that day and before the next. */
 function isInDayRange({ takenAt }: Capture, { firstDay, lastDay }: DayRange): boolean {
-  return takenAt > firstDay && (takenAt < lastDay || takenAt.startsWith(lastDay));
+  const day = getDay(takenAt);
+  return day >= firstDay && day <= lastDay;
 }
 
 /** Returns the captures that meet every criterion, in their order. */

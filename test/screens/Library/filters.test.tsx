@@ -88,7 +88,7 @@ test("a capture that is edited on another screen leaves the filtered list", asyn
   await pressButton("Before/After");
   await pressControl("radio", "Before");
   await pressButton(/^Photo, 9:02/);
-  await pressButton("Edit");
+  await pressButton("Edit details");
   await pressControl("radio", "After");
   await pressButton("Save details");
 
