@@ -9,6 +9,9 @@ import { launchStore } from "./testStore";
 
 type User = ReturnType<typeof userEvent.setup>;
 
+/** CanvasKit takes seconds to draw and encode a composite on a busy machine. */
+const RENDER_TIMEOUT_MS = 40_000;
+
 export const BEFORE_SLOT_NAME = "Before photo, Jan 6, 2027, 8:20 AM";
 export const AFTER_SLOT_NAME = "After photo, Jan 8, 2027, 2:15 PM";
 
@@ -35,9 +38,13 @@ export async function renderCompare(device: TestDevice, rowIndex = 0) {
   return user;
 }
 
-export async function exportImage(user: User, expectedHeading = "Your image is ready") {
+export function findExportResult(heading = "Your image is ready") {
+  return screen.findByRole("heading", { name: heading }, { timeout: RENDER_TIMEOUT_MS });
+}
+
+export async function exportImage(user: User, expectedHeading?: string) {
   await pressButton(user, "Export image");
-  await screen.findByRole("heading", { name: expectedHeading });
+  await findExportResult(expectedHeading);
 }
 
 /** Resolves with the pairs that a new launch finds. */

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { DISCLAIMER_PATTERN, getButton, pressButton } from "../../support/captureDetailActions";
-import { exportImage, renderCompare, setUpTaggedPhotos } from "../../support/compareActions";
+import {
+  exportImage,
+  findExportResult,
+  renderCompare,
+  setUpTaggedPhotos,
+} from "../../support/compareActions";
 import { createJpeg } from "../../support/jpeg";
 
 async function setUpCompare() {
@@ -31,7 +36,7 @@ test("warns about a changed original, and continues only when confirmed", async 
   expect(device.fileStore.listFileUris().filter((uri) => uri.includes("Before-After"))).toEqual([]);
   await exportImage(user, "1 file has changed");
   await pressButton(user, "Export anyway");
-  expect(await screen.findByRole("heading", { name: "Your image is ready" })).toBeOnTheScreen();
+  expect(await findExportResult()).toBeOnTheScreen();
 });
 
 test("refuses an original that has disappeared, and names it", async () => {
