@@ -24,7 +24,10 @@ export function CameraBottomBar({
   const insets = useSafeAreaInsets();
   const reserveToastSpace = useToastClearance();
   return (
-    <View onLayout={reserveToastSpace} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      onLayout={reserveToastSpace}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       <View style={styles.accessory}>{accessory}</View>
       <View style={styles.controls}>
         <View style={styles.side}>{leading}</View>
