@@ -2,7 +2,7 @@ import type { CaptureTag } from "../../types/records";
 import type { Report, ReportEntry } from "../../types/report";
 import { UNTITLED_PAIR_LABEL } from "../pairs";
 import { formatDateTime } from "../timestamps";
-import { createHeading } from "./boxes";
+import { createHeading, createText, stackBoxes } from "./boxes";
 import {
   createCaptionHead,
   createFigureRow,
@@ -15,8 +15,16 @@ import type { Section } from "./pagination";
 import type { Size } from "./paper";
 
 function createPairFigure(entry: ReportEntry, tag: CaptureTag, report: Report): Figure {
-  const takenAt = renderCaptionText(formatDateTime(entry.capture.takenAt, report.timeFormat), "value");
-  return { entry, createCaption: (width) => createCaptionHead(entry, [renderBadge(tag), takenAt], width) };
+  const takenAt = formatDateTime(entry.capture.takenAt, report.timeFormat);
+  const tagBadge = renderBadge(tag);
+  return {
+    entry,
+    // The narrowest cell has no room for two badges and the time on one line.
+    createCaption: (width) =>
+      entry.capture.lastVerify === "mismatch"
+        ? stackBoxes([createCaptionHead(entry, [tagBadge], width), createText(takenAt, "value", width)], 2)
+        : createCaptionHead(entry, [tagBadge, renderCaptionText(takenAt, "value")], width),
+  };
 }
 
 export function createPairSections(report: Report, content: Size): Section[] {

@@ -49,7 +49,7 @@ export function CoverDetailsSheet({
           returnKeyType="done"
         />
       ))}
-      <Footnote text="Your company and name are remembered for your next report." />
+      <Footnote text="Your company and name are kept for next time." />
     </Sheet>
   );
 }

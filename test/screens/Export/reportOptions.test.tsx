@@ -58,7 +58,7 @@ test("omits the cover and the details when their switches are off", async () => 
 
 test("defaults to the region's paper and prints on the chosen one", async () => {
   const { device } = await setUpExportProject(1);
-  device.locale.regionCode = "PL";
+  device.locale = { ...device.locale, regionCode: "PL" };
   const user = await renderExport(device, "PDF");
   expect(screen.getByRole("radio", { name: "A4" })).toBeChecked();
 
