@@ -3,10 +3,11 @@ import { useEffect, useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, type ProviderProps } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
+import { Icon, type IconName } from "./components/Icon";
 import { OverlayHost } from "./components/OverlayHost";
 import { ToastProvider } from "./components/ToastProvider";
 import { NAVIGATION_THEME, PAPER_THEME } from "./constants/libraryThemes";
@@ -21,6 +22,11 @@ import { createAppStore } from "./store/createAppStore";
 import { selectLoadStatus } from "./store/sessionSlice";
 import { startApp } from "./store/startupThunks";
 import type { DeviceServices } from "./types/device";
+
+/** Paper's own icons have the image role and no name; these are hidden from screen readers. */
+const PAPER_SETTINGS: ProviderProps["settings"] = {
+  icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
 
 function AppContent(): ReactElement | null {
   const { splashScreen } = useDeviceServices();
@@ -62,7 +68,7 @@ export function App({ device }: { device: DeviceServices }): ReactElement {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider preload={false}>
-              <PaperProvider theme={PAPER_THEME}>
+              <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
                 <AppContent />
               </PaperProvider>
             </KeyboardProvider>
