@@ -4,6 +4,7 @@ import type { DeviceServices } from "../types/device";
 import type { Capture } from "../types/records";
 import type { ShareOptions, SkippedFile, StagedFile, StagingResult } from "../types/sharing";
 import type { TaskOptions } from "../types/tasks";
+import { assertFreeSpace } from "./freeSpace";
 import { getOriginalUri } from "./mediaPaths";
 import { ImageDecodeError } from "./skiaService";
 import { renderStampedJpeg } from "./stampService";
@@ -11,22 +12,6 @@ import { attempt, runForEach } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 const STAMPED_COPY_QUALITY = 0.9;
-
-export class InsufficientSpaceError extends Error {
-  constructor(
-    readonly requiredBytes: number,
-    readonly freeSpaceBytes: number,
-  ) {
-    super(`requiredBytes (${requiredBytes}) exceeds freeSpaceBytes (${freeSpaceBytes})`);
-    this.name = "InsufficientSpaceError";
-  }
-}
-
-/** Rejects with `InsufficientSpaceError` if less than `requiredBytes` is free. */
-export async function assertFreeSpace({ fileStore }: DeviceServices, requiredBytes: number): Promise<void> {
-  const freeSpaceBytes = await fileStore.getFreeSpaceBytes();
-  if (requiredBytes > freeSpaceBytes) throw new InsufficientSpaceError(requiredBytes, freeSpaceBytes);
-}
 
 interface SaveResult {
   savedFiles: StagedFile[];

@@ -3,7 +3,7 @@ import { estimateReportBytes } from "../domain/report/imageBudget";
 import { createTimestamp } from "../domain/timestamps";
 import { assertNotAborted } from "../services/abortSignals";
 import { getExportsDirectoryUri, getJobDirectoryPath, getJobDirectoryUri } from "../services/exportFiles";
-import { InsufficientSpaceError } from "../services/shareService";
+import { assertFreeSpace } from "../services/freeSpace";
 import { attempt } from "../services/tasks";
 import type { ExportOutput, ExportRequest } from "../types/export";
 import type { TaskOptions } from "../types/tasks";
@@ -46,8 +46,7 @@ function queueJob({ type, projectId, captureIds }: ExportRequest): AppThunk<Prom
 /** Rejects with `InsufficientSpaceError` if the output would not fit. */
 function startJob(id: string, requiredBytes: number): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
-    const freeSpaceBytes = await device.fileStore.getFreeSpaceBytes();
-    if (requiredBytes > freeSpaceBytes) throw new InsufficientSpaceError(requiredBytes, freeSpaceBytes);
+    await assertFreeSpace(device, requiredBytes);
     dispatch(exportJobUpdated({ id, status: "building" }));
   };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { INTEGRITY_DISCLAIMER, VERIFY_RESULT_LABELS } from "../../domain/integrity";
 import { formatByteSize, formatCount } from "../../domain/text";
 import type { PendingConfirmation } from "../../hooks/useConfirmation";
-import { InsufficientSpaceError } from "../../services/shareService";
+import { InsufficientSpaceError } from "../../services/freeSpace";
 import type { ShareAction, SkipReason, StagingResult } from "../../types/sharing";
 import { AppButton } from "../AppButton";
 import { AppDialog } from "../AppDialog";

@@ -9,7 +9,7 @@ import { MismatchDialog, StagingErrorDialog } from "../../components/ShareCaptur
 import { VERIFY_RESULT_STYLES } from "../../components/verifyResultStyles";
 import { VERIFY_RESULT_LABELS } from "../../domain/integrity";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
-import { InsufficientSpaceError } from "../../services/shareService";
+import { InsufficientSpaceError } from "../../services/freeSpace";
 import { CompositeSheet } from "./CompositeSheet";
 import type { CompositeExport } from "./useCompositeExport";
 

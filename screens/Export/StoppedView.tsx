@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../../components/Icon";
 import { radii, spacing } from "../../constants/theme";
 import { TONE_COLORS, type Tone } from "../../constants/tones";
 import { formatByteSize } from "../../domain/text";
-import { InsufficientSpaceError } from "../../services/shareService";
+import { InsufficientSpaceError } from "../../services/freeSpace";
 import { EXPORT_LABELS } from "./exportLabels";
 import { ExportSummary } from "./ExportSummary";
 import { StatusLayout } from "./StatusLayout";

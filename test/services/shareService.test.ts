@@ -1,4 +1,5 @@
-import { InsufficientSpaceError, stageFiles } from "../../services/shareService";
+import { InsufficientSpaceError } from "../../services/freeSpace";
+import { stageFiles } from "../../services/shareService";
 import type { Capture } from "../../types/records";
 import type { ShareOptions } from "../../types/sharing";
 import type { TaskOptions } from "../../types/tasks";

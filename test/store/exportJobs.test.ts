@@ -1,5 +1,5 @@
 import { getJobDirectoryUri, listJobFiles, saveToDirectory } from "../../services/exportFiles";
-import { InsufficientSpaceError } from "../../services/shareService";
+import { InsufficientSpaceError } from "../../services/freeSpace";
 import { exportJobAdded, selectExportJobs } from "../../store/exportJobsSlice";
 import { runExport } from "../../store/exportThunks";
 import type { ExportJob } from "../../types/records";
