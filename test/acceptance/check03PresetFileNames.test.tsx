@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { capturePhoto, readStoredCaptures } from "../support/cameraActions";
-import { pressButton } from "../support/captureDetailActions";
 import { getCaptureRows } from "../support/libraryActions";
 import { fillInput, openNewPreset } from "../support/presetActions";
 import { renderApp } from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
+import { pressButton } from "../support/userActions";
 
 test("two photos under a new project and preset are named after the project and numbered", async () => {
   const device = createTestDevice();

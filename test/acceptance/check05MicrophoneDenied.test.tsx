@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { readStoredCaptures, startRecording, stopRecording } from "../support/cameraActions";
-import { pressButton } from "../support/captureDetailActions";
 import { renderApp } from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
+import { pressButton } from "../support/userActions";
 
 test("with video audio on and the microphone denied, the video is saved silent and a toast says why", async () => {
   const device = createTestDevice();

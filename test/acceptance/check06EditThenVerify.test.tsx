@@ -4,11 +4,11 @@ import { readStoredCaptures } from "../support/cameraActions";
 import {
   editNote,
   formatHashGroups,
-  pressButton,
   renderCaptureDetail,
   setUpCaptures,
 } from "../support/captureDetailActions";
 import { computeSha256 } from "../support/sha256";
+import { pressButton } from "../support/userActions";
 
 test("a capture whose note was edited verifies as a match, with its hash unchanged", async () => {
   const { device, capture } = await setUpCaptures();

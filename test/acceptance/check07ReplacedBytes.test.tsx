@@ -1,11 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-  DISCLAIMER_PATTERN,
-  pressButton,
-  renderCaptureDetail,
-  setUpCaptures,
-} from "../support/captureDetailActions";
+import { DISCLAIMER_PATTERN, renderCaptureDetail, setUpCaptures } from "../support/captureDetailActions";
+import { pressButton } from "../support/userActions";
 
 test("a capture whose bytes were replaced verifies as a mismatch, with the disclaimer visible", async () => {
   const { device, capture } = await setUpCaptures();

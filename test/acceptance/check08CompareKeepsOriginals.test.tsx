@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { readStoredCaptures } from "../support/cameraActions";
-import { getButton, pressButton, renderCaptureDetail } from "../support/captureDetailActions";
+import { renderCaptureDetail } from "../support/captureDetailActions";
 import { exportImage, openCompare } from "../support/compareActions";
 import { createJpeg, decodeImage } from "../support/jpeg";
 import { computeSha256 } from "../support/sha256";
 import { createTestDevice } from "../support/testDevice";
 import { addCapture, launchStore } from "../support/testStore";
+import { getButton, pressButton } from "../support/userActions";
 
 test("two tagged photos show in Compare with their timestamps, and an export leaves both hashes unchanged", async () => {
   const device = createTestDevice();

@@ -1,8 +1,8 @@
 import { readArchive } from "../support/archiveReader";
-import { pressButton } from "../support/captureDetailActions";
 import { findHeading, renderExport } from "../support/exportActions";
 import { setUpExportProject } from "../support/exportSetup";
 import { computeSha256 } from "../support/sha256";
+import { pressButton } from "../support/userActions";
 
 test("the ZIP of a project with 5 captures holds 5 media files, captures.json and captures.csv", async () => {
   const { device, captures } = await setUpExportProject(5);

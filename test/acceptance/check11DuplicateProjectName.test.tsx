@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../support/captureDetailActions";
 import { readStoredProjects, renderProjects } from "../support/projectActions";
 import { createTestDevice } from "../support/testDevice";
+import { pressButton } from "../support/userActions";
 
-test("check 11: a second project with the name of an active one is blocked with a message", async () => {
+test("a second project with the name of an active one is blocked with a message", async () => {
   const device = createTestDevice();
   const user = await renderProjects(device);
   await pressButton(user, "New project");

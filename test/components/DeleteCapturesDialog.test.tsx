@@ -7,9 +7,10 @@ import { ToastProvider } from "../../components/ToastProvider";
 import { selectCaptureIds } from "../../store/capturesSlice";
 import { pairSaved, selectPairs } from "../../store/pairsSlice";
 import { buildPair } from "../support/builders";
-import { pressButton, setUpCaptures } from "../support/captureDetailActions";
+import { setUpCaptures } from "../support/captureDetailActions";
 import { createDeferred } from "../support/deferred";
 import { flushPromises } from "../support/flushPromises";
+import { pressButton } from "../support/userActions";
 
 /** Mounts the dialog for three captures, of which the first two are a pair. */
 async function renderDialog() {

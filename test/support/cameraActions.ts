@@ -1,14 +1,13 @@
-import { act, screen, waitFor, type userEvent } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { selectAllCaptures } from "../../store/capturesSlice";
 import { flushPromises } from "./flushPromises";
 import type { TestDevice } from "./testDevice";
 import { launchStore } from "./testStore";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { getButton, pressButton, type User } from "./userActions";
 
 export function getShutter() {
-  return screen.getByRole("button", { name: "Take photo" });
+  return getButton("Take photo");
 }
 
 export async function pressShutter(user: User, pressCount = 1) {
@@ -32,19 +31,19 @@ export async function capturePhoto(user: User) {
 /** Switches to video mode, and resolves once the camera is recording. */
 export async function startRecording(user: User, device: TestDevice) {
   await user.press(screen.getByRole("radio", { name: "Video" }));
-  await user.press(screen.getByRole("button", { name: "Start recording" }));
+  await user.press(getButton("Start recording"));
   await waitFor(() => expect(device.camera.isRecording()).toBe(true));
 }
 
 /** Resolves once the video is saved and "Add details" is open. */
 export async function stopRecording(user: User) {
-  await user.press(screen.getByRole("button", { name: "Stop recording" }));
+  await user.press(getButton("Stop recording"));
   await findDetailsSheet();
 }
 
 /** Opens the picker of `kind` from the camera or from Edit details, and chooses `optionName`. */
 export async function pickOption(user: User, kind: "Project" | "Preset", optionName: string) {
-  await user.press(await screen.findByRole("button", { name: new RegExp(`^${kind}[:,] `) }));
+  await pressButton(user, new RegExp(`^${kind}[:,] `));
   await user.press(await screen.findByRole("radio", { name: new RegExp(`^${optionName}, `) }));
 }
 

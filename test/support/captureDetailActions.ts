@@ -1,21 +1,12 @@
-import { screen, type userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { CaptureDraft } from "../../types/records";
 import { getCaptureRows, renderLibrary } from "./libraryActions";
 import { createTestDevice, type TestDevice } from "./testDevice";
 import { addCapture, launchStore } from "./testStore";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { pressButton, type User } from "./userActions";
 
 export const DISCLAIMER_PATTERN = /not legal proof, certification or a guarantee against alteration/;
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole("button", { name });
-}
-
-export async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole("button", { name }));
-}
 
 /** Returns the 64 characters as the panel shows them. */
 export function formatHashGroups(sha256: string) {

@@ -1,13 +1,12 @@
-import { act, screen, type userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { selectPairs } from "../../store/pairsSlice";
 import type { CaptureDraft } from "../../types/records";
-import { pressButton, renderCaptureDetail, setUpCaptures } from "./captureDetailActions";
+import { renderCaptureDetail, setUpCaptures } from "./captureDetailActions";
 import { flushPromises } from "./flushPromises";
 import type { TestDevice } from "./testDevice";
 import { launchStore } from "./testStore";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { pressButton, type User } from "./userActions";
 
 /** CanvasKit takes seconds to draw and encode a composite on a busy machine. */
 const RENDER_TIMEOUT_MS = 40_000;
@@ -27,7 +26,7 @@ export async function setUpTaggedPhotos(olderDrafts: Partial<CaptureDraft>[] = [
 
 export async function openCompare(user: User) {
   await pressButton(user, "Before/After");
-  await user.press(await screen.findByRole("button", { name: /^Compare, / }));
+  await pressButton(user, /^Compare, /);
   await screen.findByRole("heading", { name: "Compare" });
 }
 

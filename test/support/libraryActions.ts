@@ -4,11 +4,12 @@ import type { CaptureDraft } from "../../types/records";
 import { renderApp } from "./renderApp";
 import { createTestDevice, type TestDevice } from "./testDevice";
 import { addCapture, launchStore, type TestStore } from "./testStore";
+import { getButton, pressButton, type User } from "./userActions";
 
 /** Launches the app and goes from the camera to the Library. */
 export async function renderLibrary(device: TestDevice) {
   const user = await renderApp(device);
-  await user.press(await screen.findByRole("button", { name: "Library" }));
+  await pressButton(user, "Library");
   await screen.findByRole("heading", { name: "Library" });
   return user;
 }
@@ -17,10 +18,8 @@ export function getCaptureRows() {
   return screen.queryAllByRole("button", { name: /^(Photo|Video), / });
 }
 
-type User = Awaited<ReturnType<typeof renderApp>>;
-
 export async function chooseMenuItem(user: User, name: string) {
-  await user.press(screen.getByRole("button", { name: "More options" }));
+  await user.press(getButton("More options"));
   await user.press(await screen.findByRole("menuitem", { name }));
 }
 
@@ -47,7 +46,7 @@ export async function openLibraryWith(
     user,
     pressControl,
     startSelection: () => chooseMenuItem(user, "Select"),
-    pressButton: (name: string | RegExp) => pressControl("button", name),
+    pressButton: (name: string | RegExp) => pressButton(user, name),
   };
 }
 

@@ -1,5 +1,5 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, render, userEvent, waitFor } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
@@ -14,6 +14,7 @@ import { buildFix } from "./builders";
 import { flushPromises } from "./flushPromises";
 import { createTestDevice } from "./testDevice";
 import { addCapture, launchStore } from "./testStore";
+import { pressButton } from "./userActions";
 
 /** Saves one capture of each of `kinds`, and mounts the sheet for all of them over a real store. */
 export async function openShareSheet(action: ShareAction, kinds: CaptureKind[] = ["photo"]) {
@@ -52,7 +53,7 @@ export async function openShareSheet(action: ShareAction, kinds: CaptureKind[] =
     capture: captures[0]!,
     onClose,
     user,
-    pressButton: async (name: string) => user.press(await screen.findByRole("button", { name })),
+    pressButton: (name: string) => pressButton(user, name),
     waitUntilClosed: () => waitFor(() => expect(onClose).toHaveBeenCalledTimes(1)),
     getSharedNames: () => device.shareSheet.shares.map((files) => files.map(({ name }) => name)),
   };

@@ -1,8 +1,6 @@
-import { screen, type userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "./captureDetailActions";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { pressButton, type User } from "./userActions";
 
 /** Replaces the input's text in one change event. */
 export async function fillInput(user: User, label: string, text: string) {

@@ -1,14 +1,12 @@
-import { screen, type userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { projectSaved } from "../../store/projectsSlice";
 import type { Project } from "../../types/records";
 import { buildProject } from "./builders";
-import { pressButton } from "./captureDetailActions";
 import { renderApp } from "./renderApp";
 import { createTestDevice, type TestDevice } from "./testDevice";
 import { launchStore } from "./testStore";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { pressButton, type User } from "./userActions";
 
 export async function setUpProjects(overridesList: Partial<Project>[]) {
   const device = createTestDevice();
@@ -24,10 +22,6 @@ export async function renderProjects(device: TestDevice) {
   await pressButton(user, "Projects");
   await screen.findByRole("heading", { name: "Projects" });
   return user;
-}
-
-export async function pressRow(user: User, name: RegExp) {
-  await user.press(await screen.findByRole("button", { name }));
 }
 
 export async function readStoredProjects(device: TestDevice) {

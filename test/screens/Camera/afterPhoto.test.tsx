@@ -2,12 +2,13 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { pressShutter, readStoredCaptures } from "../../support/cameraActions";
-import { getButton, pressButton, renderCaptureDetail } from "../../support/captureDetailActions";
+import { renderCaptureDetail } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
 import { createJpeg } from "../../support/jpeg";
 import { computeSha256 } from "../../support/sha256";
 import { pressBack } from "../../support/systemEvents";
 import { addCapture, launchStore } from "../../support/testStore";
+import { getButton, pressButton } from "../../support/userActions";
 
 /** Opens the After camera for a photo in "Back Deck" while "Kitchen Remodel" is active. */
 async function setUpAfterCamera(beforeSize = { width: 300, height: 400 }) {
@@ -31,14 +32,17 @@ const getOverlay = () => screen.getByTestId("reference-overlay");
 const getSlider = () => screen.getByRole("slider", { name: "Before photo opacity" });
 const findCompareScreen = () => screen.findByRole("button", { name: "Edit pair" });
 
-test("the photo is tagged After, filed like its Before and paired, and the active project stays", async () => {
-  const { device, user, kitchen, deck, before } = await setUpAfterCamera();
-
+async function setUpSavedAfterPhoto() {
+  const { device, user, ...records } = await setUpAfterCamera();
   await pressShutter(user);
   await findCompareScreen();
-
   const [, after] = await readStoredCaptures(device);
-  const { pairs, settings } = (await launchStore(device)).getState();
+  return { ...records, after, state: (await launchStore(device)).getState() };
+}
+
+test("the photo is tagged After and takes the project and field values of its Before", async () => {
+  const { after, deck } = await setUpSavedAfterPhoto();
+
   expect(after).toMatchObject({
     tag: "after",
     projectId: deck.id,
@@ -46,8 +50,18 @@ test("the photo is tagged After, filed like its Before and paired, and the activ
     fileName: "20270108_Back-Deck_2.jpg",
   });
   expect(after.fieldValues).toEqual({ area: "Stairs" });
-  expect(pairs).toMatchObject([{ beforeId: before.id, afterId: after.id, projectId: deck.id }]);
-  expect(settings.activeProjectId).toBe(kitchen.id);
+});
+
+test("the photo is paired with its Before", async () => {
+  const { before, after, deck, state } = await setUpSavedAfterPhoto();
+
+  expect(state.pairs).toMatchObject([{ beforeId: before.id, afterId: after.id, projectId: deck.id }]);
+});
+
+test("the active project does not change", async () => {
+  const { kitchen, state } = await setUpSavedAfterPhoto();
+
+  expect(state.settings.activeProjectId).toBe(kitchen.id);
 });
 
 test("the original holds the camera's bytes and nothing of the overlay", async () => {
@@ -102,7 +116,7 @@ test("a screen reader adjusts the opacity", async () => {
   expect(getOverlay()).toHaveStyle({ opacity: 0.5 });
 });
 
-test("a drag past the slider's end leaves the live picture visible", async () => {
+test("a drag past the slider's end leaves the camera preview visible", async () => {
   await setUpAfterCamera();
 
   await act(async () =>

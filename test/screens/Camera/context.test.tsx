@@ -7,9 +7,9 @@ import {
   pressShutter,
   readStoredCaptures,
 } from "../../support/cameraActions";
-import { getButton } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
 import { relaunchApp, renderApp } from "../../support/renderApp";
+import { getButton } from "../../support/userActions";
 
 test("a photo takes the chosen preset and its values", async () => {
   const { device, kitchen, preset } = await setUpJobSite();

@@ -7,9 +7,9 @@ import {
   queryDetailsSheet,
   readStoredCaptures,
 } from "../../support/cameraActions";
-import { getButton, pressButton } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
 import { renderApp } from "../../support/renderApp";
+import { getButton, pressButton } from "../../support/userActions";
 
 const CHIP_NAME = "Kept details: Before · E-2041 · Pantry";
 const DAY_MS = 86_400_000;
@@ -86,7 +86,7 @@ test("clearing the chip brings the sheet back", async () => {
   expect(screen.getByRole("radio", { name: "No tag" })).toBeChecked();
 });
 
-test("they end when the project changes, also after changing back", async () => {
+test("kept details end when the project changes, also after changing back", async () => {
   const { user } = await setUpKeptDetails();
   expect(getButton(CHIP_NAME)).toBeOnTheScreen();
 
@@ -96,7 +96,7 @@ test("they end when the project changes, also after changing back", async () => 
   expect(screen.queryByRole("button", { name: CHIP_NAME })).toBeNull();
 });
 
-test("they end when the day changes", async () => {
+test("kept details end when the day changes", async () => {
   const { device, user } = await setUpKeptDetails();
 
   device.clock.advanceBy(DAY_MS);
@@ -105,6 +105,15 @@ test("they end when the day changes", async () => {
 
   expect((await readStoredCaptures(device))[1]).toMatchObject({ tag: null });
   expect(screen.queryByRole("button", { name: CHIP_NAME })).toBeNull();
+});
+
+test("the chip disappears at midnight without a press", async () => {
+  const { device } = await setUpKeptDetails();
+  expect(getButton(CHIP_NAME)).toBeOnTheScreen();
+
+  device.clock.advanceBy(DAY_MS);
+
+  await waitFor(() => expect(screen.queryByRole("button", { name: CHIP_NAME })).toBeNull());
 });
 
 test("Don’t ask each time saves what was typed and stops the sheet", async () => {

@@ -8,11 +8,11 @@ import {
   startRecording,
   stopRecording,
 } from "../../support/cameraActions";
-import { getButton, pressButton } from "../../support/captureDetailActions";
 import { renderApp } from "../../support/renderApp";
 import { pressBack, setAppState } from "../../support/systemEvents";
 import { createTestDevice } from "../../support/testDevice";
 import { launchStore } from "../../support/testStore";
+import { getButton, pressButton } from "../../support/userActions";
 
 async function setUpRecording(device = createTestDevice()) {
   const user = await renderApp(device);
@@ -33,13 +33,20 @@ test("video mode says that it has no sound and no drawn stamp", async () => {
   expect(screen.getByText(/stamp is saved with the details, not drawn on the video/)).toBeOnTheScreen();
 });
 
-test("the timer counts whole seconds, and the video is timed by its start", async () => {
-  const { device, user } = await setUpRecording();
+test("the timer counts whole seconds", async () => {
+  const { device } = await setUpRecording();
 
   device.clock.advanceBy(24_900);
 
   expect(await screen.findByText("0:24")).toBeOnTheScreen();
+});
+
+test("takenAt is the start of the recording", async () => {
+  const { device, user } = await setUpRecording();
+  device.clock.advanceBy(24_900);
+
   await stopRecording(user);
+
   expect(await readStoredCaptures(device)).toMatchObject([
     { takenAt: "2027-01-08T16:09:07.000-08:00", durationMs: 24_900 },
   ]);
@@ -54,7 +61,7 @@ test("the screen stays awake only while recording", async () => {
   expect(device.keepAwake.isActive()).toBe(false);
 });
 
-test("a recording locks every control that would end it", async () => {
+test("a recording disables every control that would end it", async () => {
   await setUpRecording();
 
   for (const name of ["Project: none", "Preset: none", "Settings", "Switch to front camera"]) {
@@ -156,7 +163,7 @@ test("the size limit leaves 50 MB of the space that is free at the press", async
   expect(device.camera.recordings).toMatchObject([{ maxSizeBytes: 114_000_000 }]);
 });
 
-test("a failed recording names the video and unlocks the controls", async () => {
+test("a failed recording names the video and enables the controls", async () => {
   const { device, user } = await setUpVideoMode();
   device.camera.failNextCapture();
 

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { capturePhoto, queryDetailsSheet, readStoredCaptures } from "../../support/cameraActions";
-import { pressButton } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
 import { renderApp } from "../../support/renderApp";
 import { pressBack } from "../../support/systemEvents";
+import { pressButton } from "../../support/userActions";
 
 const NUMBER_MESSAGE = "Enter a number, such as 12 or 1.5.";
 

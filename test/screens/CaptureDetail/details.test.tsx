@@ -3,15 +3,11 @@ import { screen } from "@testing-library/react-native";
 import { projectSaved } from "../../../store/projectsSlice";
 import { buildFix, buildProject } from "../../support/builders";
 import { readStoredCaptures } from "../../support/cameraActions";
-import {
-  editNote,
-  pressButton,
-  renderCaptureDetail,
-  setUpCaptures,
-} from "../../support/captureDetailActions";
+import { editNote, renderCaptureDetail, setUpCaptures } from "../../support/captureDetailActions";
 import { pressBack } from "../../support/systemEvents";
 import { createTestDevice } from "../../support/testDevice";
 import { launchStore } from "../../support/testStore";
+import { pressButton } from "../../support/userActions";
 
 describe("the details", () => {
   test("show the location, project, preset, work fields, note, file name and dimensions", async () => {

@@ -2,10 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import type { CaptureDraft } from "../../../types/records";
 import { pickOption, readStoredCaptures } from "../../support/cameraActions";
-import { getButton, pressButton, renderCaptureDetail } from "../../support/captureDetailActions";
+import { renderCaptureDetail } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
 import { createTestDevice } from "../../support/testDevice";
 import { addCapture } from "../../support/testStore";
+import { getButton, pressButton } from "../../support/userActions";
 
 async function setUpEditSheet(draft: Partial<CaptureDraft> = {}, device = createTestDevice()) {
   const { store, deck, preset } = await setUpJobSite(device);
@@ -54,6 +55,27 @@ test("changing the project clears a preset that belongs to the previous one", as
   await pickOption(user, "Project", "Back Deck");
 
   expect(getButton("Preset, No preset")).toBeOnTheScreen();
+});
+
+test("correcting the choice of preset removes the values that it filled in, but not typed ones", async () => {
+  const { device, user } = await setUpEditSheet();
+  await pickOption(user, "Preset", "Electrical");
+  await user.paste(await screen.findByLabelText("Depth"), "2");
+
+  await pickOption(user, "Preset", "No preset");
+  await pressButton(user, "Save details");
+
+  expect((await readStoredCaptures(device))[0].fieldValues).toEqual({ permit: "E-2041", depth: "2" });
+});
+
+test("a number typed before a change of project is still parsed", async () => {
+  const { device, user } = await setUpEditSheet();
+  await user.paste(screen.getByLabelText("Depth"), "1,5");
+
+  await pickOption(user, "Project", "Back Deck");
+  await pressButton(user, "Save details");
+
+  expect(await readStoredCaptures(device)).toMatchObject([{ fieldValues: { depth: "1.5" } }]);
 });
 
 test("a value without a definition can be removed", async () => {

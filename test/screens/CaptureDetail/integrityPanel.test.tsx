@@ -4,8 +4,6 @@ import { AccessibilityInfo } from "react-native";
 import {
   DISCLAIMER_PATTERN,
   formatHashGroups,
-  getButton,
-  pressButton,
   renderCaptureDetail,
   setUpCaptures,
 } from "../../support/captureDetailActions";
@@ -14,6 +12,7 @@ import { flushPromises } from "../../support/flushPromises";
 import { computeSha256 } from "../../support/sha256";
 import { createTestDevice, type TestDevice } from "../../support/testDevice";
 import { launchStore } from "../../support/testStore";
+import { getButton, pressButton } from "../../support/userActions";
 
 const OTHER_BYTES = Uint8Array.of(1, 2, 3);
 const RECOVERED_LABEL = "Time estimated, fingerprint recorded later";

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { readStoredCaptures } from "../../support/cameraActions";
-import { getButton, renderCaptureDetail, setUpCaptures } from "../../support/captureDetailActions";
+import { renderCaptureDetail, setUpCaptures } from "../../support/captureDetailActions";
 import { setAppState } from "../../support/systemEvents";
+import { getButton } from "../../support/userActions";
 
 const MISSING_SENTENCE = /can’t be read/;
 

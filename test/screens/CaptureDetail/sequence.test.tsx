@@ -4,12 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { pairSaved } from "../../../store/pairsSlice";
 import { buildPair } from "../../support/builders";
 import { readStoredCaptures } from "../../support/cameraActions";
-import {
-  getButton,
-  pressButton,
-  renderCaptureDetail,
-  setUpCaptures,
-} from "../../support/captureDetailActions";
+import { renderCaptureDetail, setUpCaptures } from "../../support/captureDetailActions";
+import { getButton, pressButton } from "../../support/userActions";
 
 function swipeBy(translationX: number) {
   fireGestureHandler(getByGestureTestId("capture-swipe"), [

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { DISCLAIMER_PATTERN, getButton, pressButton } from "../../support/captureDetailActions";
+import { DISCLAIMER_PATTERN } from "../../support/captureDetailActions";
 import {
   exportImage,
   findExportResult,
@@ -8,6 +8,7 @@ import {
   setUpTaggedPhotos,
 } from "../../support/compareActions";
 import { createJpeg } from "../../support/jpeg";
+import { getButton, pressButton } from "../../support/userActions";
 
 async function setUpCompare() {
   const photos = await setUpTaggedPhotos();

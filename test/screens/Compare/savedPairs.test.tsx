@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { savePair } from "../../../store/pairThunks";
 import { readStoredCaptures } from "../../support/cameraActions";
-import { getButton, pressButton, setUpCaptures } from "../../support/captureDetailActions";
+import { setUpCaptures } from "../../support/captureDetailActions";
 import {
   AFTER_SLOT_NAME,
   BEFORE_SLOT_NAME,
@@ -13,6 +13,7 @@ import {
 import { renderApp } from "../../support/renderApp";
 import { pressBack } from "../../support/systemEvents";
 import type { TestDevice } from "../../support/testDevice";
+import { getButton, pressButton } from "../../support/userActions";
 
 async function renderUnassignedCaptures(device: TestDevice) {
   const user = await renderApp(device);

@@ -2,12 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { capturesUpdated } from "../../../store/capturesSlice";
-import {
-  getButton,
-  pressButton,
-  renderCaptureDetail,
-  setUpCaptures,
-} from "../../support/captureDetailActions";
+import { renderCaptureDetail, setUpCaptures } from "../../support/captureDetailActions";
 import {
   AFTER_SLOT_NAME,
   BEFORE_SLOT_NAME,
@@ -16,6 +11,7 @@ import {
 } from "../../support/compareActions";
 import { flushPromises } from "../../support/flushPromises";
 import { getCaptureRows } from "../../support/libraryActions";
+import { getButton, pressButton } from "../../support/userActions";
 
 function getSlider() {
   return screen.getByRole("adjustable", { name: "Before and After slider" });

@@ -1,9 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "../../support/captureDetailActions";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { listExportUris, setUpExportProject } from "../../support/exportSetup";
-import { pressRow } from "../../support/projectActions";
+import { pressButton } from "../../support/userActions";
 
 const ARCHIVE_NAME = "Kitchen-Remodel_20270108.zip";
 const RECENT_ROW_NAME = /^Kitchen-Remodel_20270108.zip, Today, 4:10 PM/;
@@ -56,8 +55,8 @@ test("Preview opens the report", async () => {
 test("an export of an earlier launch can be shared again", async () => {
   const { device, user } = await renderWithRecentExport();
 
-  await pressRow(user, RECENT_ROW_NAME);
-  await pressRow(user, /^Share$/);
+  await pressButton(user, RECENT_ROW_NAME);
+  await pressButton(user, /^Share$/);
 
   expect(device.shareSheet.shares).toMatchObject([[{ name: ARCHIVE_NAME, mimeType: "application/zip" }]]);
 });
@@ -75,8 +74,8 @@ test("an export whose file is gone is not offered", async () => {
 test("deleting a recent export removes its file", async () => {
   const { device, user } = await renderWithRecentExport();
 
-  await pressRow(user, RECENT_ROW_NAME);
-  await pressRow(user, /^Delete export$/);
+  await pressButton(user, RECENT_ROW_NAME);
+  await pressButton(user, /^Delete export$/);
   await pressButton(user, "Delete");
 
   await waitFor(() => expect(screen.queryByText("Recent exports")).toBeNull());

@@ -2,12 +2,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { capturesAdded } from "../../../store/capturesSlice";
 import { buildCapture } from "../../support/builders";
-import { DISCLAIMER_PATTERN, getButton, pressButton } from "../../support/captureDetailActions";
+import { DISCLAIMER_PATTERN } from "../../support/captureDetailActions";
 import { createDeferred } from "../../support/deferred";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { listExportUris, reportOriginalSize, setUpExportProject } from "../../support/exportSetup";
 import { flushPromises } from "../../support/flushPromises";
 import { launchStore } from "../../support/testStore";
+import { getButton, pressButton } from "../../support/userActions";
 
 /** Starts the ZIP of two photos, and keeps the second photo's hash pending. */
 async function startPendingExport() {

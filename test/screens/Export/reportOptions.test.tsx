@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { editCaptures } from "../../../store/editThunks";
-import { pressButton } from "../../support/captureDetailActions";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { setUpExportProject } from "../../support/exportSetup";
-import { pressRow } from "../../support/projectActions";
 import { extractHtmlImages, extractHtmlText } from "../../support/reportBuilders";
 import { launchStore } from "../../support/testStore";
+import { pressButton } from "../../support/userActions";
 
 async function createPdf(user, device) {
   await pressButton(user, "Create PDF");
@@ -18,7 +17,7 @@ test("prints the cover details, and remembers the company and the author", async
   const { device } = await setUpExportProject(1);
   const user = await renderExport(device, "PDF");
 
-  await pressRow(user, /^Kitchen Remodel, Add the client/);
+  await pressButton(user, /^Kitchen Remodel, Add the client/);
   await user.paste(await screen.findByLabelText("Client"), "Ana Reyes");
   await user.paste(screen.getByLabelText("Your company"), "Ortiz Electric ");
   await user.paste(screen.getByLabelText("Prepared by"), "Dana Ortiz");
@@ -36,8 +35,8 @@ test("prints the chosen cover photo", async () => {
   const { device, captures } = await setUpExportProject(2);
   const user = await renderExport(device, "PDF");
 
-  await pressRow(user, /^Cover photo, Jan 8, 2027, 4:10 PM/);
-  await pressRow(user, /^Photo, 4:09 PM/);
+  await pressButton(user, /^Cover photo, Jan 8, 2027, 4:10 PM/);
+  await pressButton(user, /^Photo, 4:09 PM/);
   await screen.findByRole("button", { name: "Cover photo, Jan 8, 2027, 4:09 PM" });
   const { html } = await createPdf(user, device);
 

@@ -6,12 +6,12 @@ import { settingsChanged } from "../../../store/settingsSlice";
 import type { Preset } from "../../../types/records";
 import { buildPreset, buildProject, buildWorkField } from "../../support/builders";
 import { capturePhoto, readStoredCaptures } from "../../support/cameraActions";
-import { pressButton } from "../../support/captureDetailActions";
 import { fillInput, openNewPreset } from "../../support/presetActions";
 import { relaunchApp, renderApp } from "../../support/renderApp";
 import { pressBack } from "../../support/systemEvents";
 import { createTestDevice, type TestDevice } from "../../support/testDevice";
 import { launchStore } from "../../support/testStore";
+import { pressButton } from "../../support/userActions";
 
 const PROJECT = buildProject({
   workFields: [buildWorkField({ key: "circuit", label: "Circuit", type: "number", defaultValue: "7" })],
@@ -141,15 +141,33 @@ describe("Preset Edit", () => {
     ]);
   });
 
-  test("deleting takes a confirmation, then selects No preset", async () => {
+  test("cancelling the delete confirmation keeps the preset", async () => {
     const { device, user } = await setUpPresetEdit();
 
     await pressButton(user, "Delete preset");
+    await pressButton(user, "Cancel");
+
     expect(await readStoredPresets(device)).toHaveLength(1);
+  });
+
+  test("deleting the active preset selects No preset", async () => {
+    const { device, user } = await setUpPresetEdit();
+
+    await pressButton(user, "Delete preset");
     await pressButton(user, "Delete");
 
     expect(await screen.findByRole("radio", { name: /^No preset/ })).toBeChecked();
     expect(await readStoredPresets(device)).toEqual([]);
+  });
+
+  test("an added row that stays blank is not a change", async () => {
+    const { user } = await setUpPresetEdit();
+    await pressButton(user, /^Add default values/);
+    await pressButton(user, "Add a value");
+
+    await pressButton(user, "Close");
+
+    expect(await screen.findByRole("heading", { name: "Choose a preset" })).toBeOnTheScreen();
   });
 
   test("Back asks before discarding changes", async () => {
@@ -177,11 +195,18 @@ describe("the template editor", () => {
     expect(screen.getByText("Electrical_7_20270108_Kitchen-Remodel_1.jpg")).toBeOnTheScreen();
   });
 
-  test("an unknown token is quoted as it is typed, and blocks saving", async () => {
-    const { device, user } = await setUpPresetEdit();
+  test("an unknown token is quoted as it is typed", async () => {
+    const { user } = await setUpPresetEdit();
 
     await fillInput(user, "Template", "{client}_{seq}");
+
     expect(screen.getByRole("alert")).toHaveTextContent(/“\{client\}”/);
+  });
+
+  test("an unknown token blocks saving", async () => {
+    const { device, user } = await setUpPresetEdit();
+    await fillInput(user, "Template", "{client}_{seq}");
+
     await pressButton(user, "Save preset");
 
     expect(await readStoredPresets(device)).toMatchObject([

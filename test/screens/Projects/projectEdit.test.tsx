@@ -2,14 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import type { WorkFieldDef } from "../../../types/records";
 import { buildWorkField } from "../../support/builders";
-import { getButton, pressButton } from "../../support/captureDetailActions";
-import { pressRow, readStoredProjects, renderProjects, setUpProjects } from "../../support/projectActions";
+import { readStoredProjects, renderProjects, setUpProjects } from "../../support/projectActions";
 import { pressBack } from "../../support/systemEvents";
+import { getButton, pressButton } from "../../support/userActions";
 
 async function renderProjectEdit(workFields: WorkFieldDef[] = []) {
   const { device } = await setUpProjects([{ workFields }]);
   const user = await renderProjects(device);
-  await pressRow(user, /^Kitchen Remodel, /);
+  await pressButton(user, /^Kitchen Remodel, /);
   await pressButton(user, "Edit");
   await screen.findByRole("heading", { name: "Edit project" });
 
@@ -47,7 +47,7 @@ test("adds a choice field with a default", async () => {
 test("a renamed field keeps its key, and a new field with the old label gets another", async () => {
   const { user, saveAndReadFields } = await renderProjectEdit([buildWorkField()]);
 
-  await pressRow(user, /^Room, /);
+  await pressButton(user, /^Room, /);
   await user.paste(await screen.findByLabelText("Label"), "Area");
   await pressButton(user, "Done");
   await pressButton(user, "Add a field");
@@ -64,7 +64,7 @@ test("fields can be removed and reordered", async () => {
   const fields = ["A", "B", "C"].map((label) => buildWorkField({ key: label, label }));
   const { user, saveAndReadFields } = await renderProjectEdit(fields);
 
-  await pressRow(user, /^B, /);
+  await pressButton(user, /^B, /);
   await pressButton(user, "Remove field");
   await pressButton(user, "Reorder");
   await pressButton(user, "Move C up");

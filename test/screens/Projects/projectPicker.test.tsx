@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import type { Project } from "../../../types/records";
-import { pressButton } from "../../support/captureDetailActions";
-import { pressRow, setUpProjects } from "../../support/projectActions";
+import { setUpProjects } from "../../support/projectActions";
 import { renderApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userActions";
 
 async function renderPicker(projects: Partial<Project>[]) {
   const { device } = await setUpProjects(projects);
   const user = await renderApp(device);
-  await pressRow(user, /^Project: /);
+  await pressButton(user, /^Project: /);
   await screen.findByRole("heading", { name: "Choose a project" });
   return user;
 }

@@ -4,10 +4,10 @@ import { pairSaved } from "../../../store/pairsSlice";
 import { presetSaved } from "../../../store/presetsSlice";
 import { buildPair, buildPreset } from "../../support/builders";
 import { capturePhoto, readStoredCaptures } from "../../support/cameraActions";
-import { pressButton } from "../../support/captureDetailActions";
 import { getCaptureRows } from "../../support/libraryActions";
-import { pressRow, readStoredProjects, renderProjects, setUpProjects } from "../../support/projectActions";
+import { readStoredProjects, renderProjects, setUpProjects } from "../../support/projectActions";
 import { addCapture } from "../../support/testStore";
+import { pressButton } from "../../support/userActions";
 
 /** Opens a project with a preset, two captures and their pair. */
 async function renderProjectDetail() {
@@ -19,7 +19,7 @@ async function renderProjectDetail() {
   store.dispatch(presetSaved(buildPreset({ projectId })));
   store.dispatch(pairSaved(buildPair({ projectId, beforeId: before.id, afterId: after.id })));
   const user = await renderProjects(device);
-  await pressRow(user, /^Kitchen Remodel, 2 captures · Today$/);
+  await pressButton(user, /^Kitchen Remodel, 2 captures · Today$/);
 
   async function pressMenuItem(name: string) {
     await pressButton(user, "More options");
@@ -87,7 +87,7 @@ test("unarchiving into a name in use is blocked with the same message", async ()
   const { device } = await setUpProjects([{}, { name: "kitchen remodel", archived: true }]);
   const user = await renderProjects(device);
   await pressButton(user, "Archived, 1 project");
-  await pressRow(user, /^kitchen remodel, Archived/);
+  await pressButton(user, /^kitchen remodel, Archived/);
 
   await pressButton(user, "Unarchive project");
 
@@ -115,7 +115,7 @@ test("a capture still shows its field labels after its project is deleted", asyn
   await pressMenuItem("Delete project");
   await pressButton(user, "Delete project");
 
-  await pressRow(user, /^No project, 2 captures/);
+  await pressButton(user, /^No project, 2 captures/);
   await user.press((await screen.findAllByRole("button", { name: /^Photo, / }))[0]);
 
   expect(await screen.findByText("Room name")).toBeOnTheScreen();

@@ -8,11 +8,11 @@ import {
   queryDetailsSheet,
   readStoredCaptures,
 } from "../../support/cameraActions";
-import { pressButton } from "../../support/captureDetailActions";
 import { fillInput } from "../../support/presetActions";
 import { relaunchApp, renderApp } from "../../support/renderApp";
 import { setAppState } from "../../support/systemEvents";
 import { createTestDevice } from "../../support/testDevice";
+import { pressButton } from "../../support/userActions";
 
 async function openSettings(device = createTestDevice()) {
   const user = await renderApp(device);
@@ -36,18 +36,27 @@ describe("location", () => {
     expect(await readStoredCaptures(device)).toMatchObject([{ location: null }]);
   });
 
-  test("when denied, leads to the system settings and notices the change", async () => {
+  test("when denied, opens the system settings", async () => {
     const device = createTestDevice();
     device.permissions.setAnswer("location", "denied");
     const openSystemSettings = jest.spyOn(device.permissions, "openSystemSettings");
     const { user } = await openSettings(device);
 
     await pressButton(user, "Open phone settings");
+
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("the denied notice disappears on return from granting the permission", async () => {
+    const device = createTestDevice();
+    device.permissions.setAnswer("location", "denied");
+    await openSettings(device);
+    await screen.findByText(/access to your location/);
+
     await setAppState("background");
     device.permissions.setStatus("location", "granted");
     await setAppState("active");
 
-    expect(openSystemSettings).toHaveBeenCalledTimes(1);
     expect(screen.queryByText(/access to your location/)).not.toBeOnTheScreen();
   });
 

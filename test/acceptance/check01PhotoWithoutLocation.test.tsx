@@ -4,7 +4,7 @@ import { capturePhoto } from "../support/cameraActions";
 import { renderApp } from "../support/renderApp";
 import { createTestDevice } from "../support/testDevice";
 
-test("1: a photo taken with location denied is in the Library with its time and no location", async () => {
+test("a photo taken with location denied is in the Library with its time and no location", async () => {
   const device = createTestDevice();
   device.permissions.setAnswer("location", "denied");
   const user = await renderApp(device);

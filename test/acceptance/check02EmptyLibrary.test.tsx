@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { renderLibrary } from "../support/libraryActions";
 import { createTestDevice } from "../support/testDevice";
 
-test("2: an empty Library shows the empty state, with a button to the camera", async () => {
+test("an empty Library shows the empty state, with a button to the camera", async () => {
   const user = await renderLibrary(createTestDevice());
   expect(screen.getByText("No captures yet")).toBeOnTheScreen();
 
