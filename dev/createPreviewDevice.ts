@@ -1,5 +1,7 @@
 import { LOW_FREE_SPACE_BYTES, MIN_FREE_SPACE_BYTES } from "../constants/limits";
 import type { DeviceServices, LocationProvider, Permissions } from "../types/device";
+import type { Camera } from "../types/media";
+import type { FileStore } from "../types/storage";
 import { createFailingCamera, createSimulatedCamera } from "./browser/camera";
 import type { CameraFeed } from "./browser/cameraFeed";
 import { createDownloadServices } from "./browser/downloads";
@@ -23,18 +25,33 @@ export interface PreviewDevice extends DeviceServices {
   fileStore: FakeFileStore;
 }
 
+function createPendingPromise(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 function createPreviewPermissions(scenarios: Scenario[], isFirstLaunch: boolean): Permissions {
   const answers = {
     camera: scenarios.includes("camera-denied") ? "denied" : "granted",
     location: scenarios.includes("location-denied") ? "denied" : "granted",
     microphone: scenarios.includes("microphone-denied") ? "denied" : "granted",
   } as const;
-  return createFakePermissions({
+  const permissions = createFakePermissions({
     answers,
     statuses: isFirstLaunch && scenarios.includes("empty") ? {} : answers,
     onOpenSystemSettings: () =>
       window.alert("On a phone, this opens Chalkline's page in the system settings."),
   });
+  if (!scenarios.includes("camera-unanswered")) return permissions;
+  permissions.setStatus("camera", "undetermined");
+  return { ...permissions, request: createPendingPromise };
+}
+
+function createPreviewCamera(scenarios: Scenario[], fileStore: FileStore, feed: CameraFeed): Camera {
+  const outputStore = scenarios.includes("camera-slow")
+    ? { ...fileStore, write: createPendingPromise }
+    : fileStore;
+  const camera = createSimulatedCamera(outputStore, feed);
+  return scenarios.includes("camera-failed") ? createFailingCamera(camera) : camera;
 }
 
 function createPreviewLocation(scenarios: Scenario[]): LocationProvider {
@@ -56,7 +73,6 @@ export function createPreviewDevice(
 ): PreviewDevice {
   const { initialValues, initialFiles, recordChange: onChange } = mirror;
   const fileStore = createFakeFileStore({ clock: browserSystemServices.clock, initialFiles, onChange });
-  const camera = createSimulatedCamera(fileStore, feed);
 
   return {
     ...browserSystemServices,
@@ -64,7 +80,7 @@ export function createPreviewDevice(
     keyValueStore: createFakeKeyValueStore({ initialValues, onChange }),
     fileStore,
     hasher: createBrowserHasher(fileStore),
-    camera: scenarios.includes("camera-failed") ? createFailingCamera(camera) : camera,
+    camera: createPreviewCamera(scenarios, fileStore, feed),
     imageTools: createBrowserImageTools(fileStore),
     videoPlayer: createBrowserVideoPlayer(fileStore),
     fontFiles: browserFontFiles,

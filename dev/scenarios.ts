@@ -1,8 +1,11 @@
 export const SCENARIO_LABELS = {
   empty: "No data",
   "large-library": "12,000 captures",
+  recovered: "A recovered photo",
+  "camera-unanswered": "Camera prompt unanswered",
   "camera-denied": "Camera denied",
   "camera-failed": "Camera fails to start",
+  "camera-slow": "Camera never delivers",
   "location-denied": "Location denied",
   "location-searching": "No location fix",
   "microphone-denied": "Microphone denied",

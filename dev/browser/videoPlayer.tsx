@@ -8,11 +8,9 @@ import { encodeScaledImage } from "./jpegEncoding";
 
 const FRAME_QUALITY = 0.9;
 
-declare global {
-  interface HTMLMediaElement {
-    /** Missing from TypeScript's DOM types, and from Firefox and Safari. */
-    captureStream?(): MediaStream;
-  }
+/** Firefox and Safari have no `captureStream`, and TypeScript 6 does not declare it. */
+function hasAudioTrack(video: HTMLVideoElement & { captureStream?: () => MediaStream }): boolean {
+  return (video.captureStream?.().getAudioTracks().length ?? 0) > 0;
 }
 
 function waitForEvent(video: HTMLVideoElement, eventName: "loadeddata" | "seeked"): Promise<unknown> {
@@ -67,7 +65,7 @@ export function createBrowserVideoPlayer(fileStore: FileStore): VideoPlayer {
     VideoView,
     readMetadata: (uri) =>
       withVideo(uri, async (video) => {
-        const hasAudio = (video.captureStream?.().getAudioTracks().length ?? 0) > 0;
+        const hasAudio = hasAudioTrack(video);
         // MediaRecorder writes no duration into the header; a seek to the end determines it.
         await seekVideo(video, Number.MAX_SAFE_INTEGER);
         const durationMs = Math.round(video.duration * 1000);

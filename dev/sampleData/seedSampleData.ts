@@ -1,6 +1,7 @@
 import { addHours, startOfDay, subDays } from "date-fns";
 
 import { createTimestamp } from "../../domain/timestamps";
+import { getOriginalUri } from "../../services/mediaPaths";
 import { createDraft, saveCapture } from "../../store/captureThunks";
 import { selectAllCaptures, selectCaptureIds } from "../../store/capturesSlice";
 import { type AppStore, createAppStore } from "../../store/createAppStore";
@@ -96,6 +97,13 @@ async function addVisits(context: SeedContext, visits: SampleVisit[]): Promise<v
   }
 }
 
+/** Leaves a photo in the camera's cache, as a process that stops before the save does. */
+async function addUnsavedCameraFile({ store, device }: SeedContext): Promise<void> {
+  const photo = selectAllCaptures(store.getState()).find(({ kind }) => kind === "photo");
+  if (!photo) throw new Error("The sample data has no photo to copy.");
+  await device.fileStore.copy(getOriginalUri(device, photo), `${device.camera.outputDirectory}unsaved.jpg`);
+}
+
 /** Stores the sample data through the app's own store, so that it always has the current format. */
 export async function seedSampleData(previewDevice: DeviceServices, scenarios: Scenario[]): Promise<void> {
   let nowMs = subDays(Date.now(), PROJECT_AGE_DAYS).getTime();
@@ -109,6 +117,8 @@ export async function seedSampleData(previewDevice: DeviceServices, scenarios: S
   await store.dispatch(verifyCaptures(selectCaptureIds(store.getState())));
   await addVisits(context, TODAY_VISITS);
   if (scenarios.includes("large-library")) await seedLargeLibrary(store, device);
-  store.dispatch(settingsChanged({ activeProjectId: "kitchen", activePresetId: "electrical" }));
+  if (scenarios.includes("recovered")) await addUnsavedCameraFile(context);
+  const videoAudio = scenarios.includes("microphone-denied");
+  store.dispatch(settingsChanged({ activeProjectId: "kitchen", activePresetId: "electrical", videoAudio }));
   if (!(await store.dispatch(flushChanges()))) throw new Error("The sample data was not stored.");
 }
