@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../constants/theme";
-import { groupPresetsByCategory, isPresetAvailable } from "../domain/presetGroups";
+import { groupPresetsByCategory, isPresetAvailable, NO_PRESET_LABEL } from "../domain/presetGroups";
 import { listFieldEntries } from "../domain/workFields";
 import { useAppSelector } from "../hooks/useAppStore";
 import { selectPresets } from "../store/presetsSlice";
@@ -111,7 +111,7 @@ export function PresetPickerSheet({
       }
     >
       <PresetRow
-        title="No preset"
+        title={NO_PRESET_LABEL}
         subtitle="Uses the default file names"
         isChecked={selectedPresetId === null}
         onPress={() => onSelect(null)}

@@ -29,7 +29,7 @@ export function StampOverlay({ content, photoSize }: StampOverlayProps): ReactEl
   };
 
   return (
-    <View accessible style={[styles.panel, panelStyle]}>
+    <View accessible testID="stamp" style={[styles.panel, panelStyle]}>
       {clock !== null && <ClockRow clock={clock} metrics={metrics} />}
       {clock !== null && lines.length > 0 && (
         <View style={[styles.rule, { height: metrics.ruleHeight, marginVertical: metrics.ruleGap }]} />

@@ -4,8 +4,10 @@ import { TAG_LABELS } from "../constants/messages";
 import type { CaptureTag } from "../types/records";
 import { SegmentedControl } from "./SegmentedControl";
 
+export const NO_TAG_LABEL = "No tag";
+
 const TAG_OPTIONS: readonly { value: CaptureTag | null; label: string }[] = [
-  { value: null, label: "No tag" },
+  { value: null, label: NO_TAG_LABEL },
   { value: "before", label: TAG_LABELS.before },
   { value: "after", label: TAG_LABELS.after },
 ];

@@ -1,6 +1,8 @@
 import type { Preset } from "../types/records";
 import { normalizeName } from "./text";
 
+export const NO_PRESET_LABEL = "No preset";
+
 export interface PresetGroup {
   category: string | null;
   presets: Preset[];

@@ -7,25 +7,34 @@ import type { LabeledValues, WorkFieldDef } from "../types/records";
 import { useAppSelector } from "./useAppStore";
 
 interface ChangedEntry extends FieldEntry {
-  /** Typed text is parsed. A preset's value is already in its stored form. */
-  isTyped: boolean;
+  /** The field that `value` was typed into. Null for a preset's value, which is already in its stored form. */
+  typedField: WorkFieldDef | null;
 }
 
 export interface WorkFieldForm {
   rows: { field: WorkFieldDef; value: string; error: string | null }[];
   setValue: (field: WorkFieldDef, text: string) => void;
-  fillEmptyFields: (values: LabeledValues) => void;
+  /** Fills the empty fields from `preset`, in place of the values from the previous call. */
+  applyPreset: (preset: LabeledValues | undefined) => void;
   hasChanges: boolean;
   /** Returns the touched fields with their values in stored form, or shows the errors and returns null. */
   validate: () => FieldEntry[] | null;
 }
 
-/** Returns `definitions`, then a text field for each entry that has no definition. */
-function listFields(definitions: readonly WorkFieldDef[], entries: readonly FieldEntry[]): WorkFieldDef[] {
+/**
+ * Returns `definitions`, then a field for each entry that has no definition. Such a field keeps the type that it
+ * was typed into, so that a number is still parsed after a change of project.
+ */
+function listFields(
+  definitions: readonly WorkFieldDef[],
+  entries: readonly FieldEntry[],
+  changeByKey: ReadonlyMap<string, ChangedEntry>,
+): WorkFieldDef[] {
   const fieldByKey = new Map(definitions.map((field) => [field.key, field]));
-  for (const { key, label } of entries) {
-    if (!fieldByKey.has(key))
-      fieldByKey.set(key, { key, label, type: "text", choices: null, defaultValue: null });
+  for (const { key, label } of [...entries, ...changeByKey.values()]) {
+    if (fieldByKey.has(key)) continue;
+    const textField: WorkFieldDef = { key, label, type: "text", choices: null, defaultValue: null };
+    fieldByKey.set(key, changeByKey.get(key)?.typedField ?? textField);
   }
   return [...fieldByKey.values()];
 }
@@ -38,34 +47,36 @@ export function useWorkFieldForm(
   const { decimalSeparator } = useAppSelector(selectLocale);
   const [changeByKey, setChangeByKey] = useState<ReadonlyMap<string, ChangedEntry>>(new Map());
   const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const fields = listFields(definitions, [...listFieldEntries(initialValues), ...changeByKey.values()]);
+  const fields = listFields(definitions, listFieldEntries(initialValues), changeByKey);
 
-  function getValue(key: string): string {
-    return changeByKey.get(key)?.value ?? initialValues.fieldValues[key] ?? "";
+  function getValue(key: string, changes = changeByKey): string {
+    return changes.get(key)?.value ?? initialValues.fieldValues[key] ?? "";
   }
 
   function getInputText({ key, type }: WorkFieldDef): string {
-    return changeByKey.get(key)?.isTyped
+    return changeByKey.get(key)?.typedField
       ? getValue(key)
       : formatFieldInput(type, getValue(key), decimalSeparator);
   }
 
   function parseField({ key, type }: WorkFieldDef): ParsedFieldInput {
     const value = getValue(key);
-    return changeByKey.get(key)?.isTyped
+    return changeByKey.get(key)?.typedField
       ? parseFieldInput(type, value, decimalSeparator)
       : { value, error: null };
   }
 
-  function addChanges(entries: readonly ChangedEntry[]): void {
-    setChangeByKey(
-      (changes) => new Map([...changes, ...entries.map((entry) => [entry.key, entry] as const)]),
-    );
+  function setValue(field: WorkFieldDef, value: string): void {
+    const { key, label } = field;
+    setChangeByKey((changes) => new Map(changes).set(key, { key, label, value, typedField: field }));
   }
 
-  function fillEmptyFields(values: LabeledValues): void {
-    const missingEntries = listFieldEntries(values).filter(({ key }) => getValue(key).trim() === "");
-    addChanges(missingEntries.map((entry) => ({ ...entry, isTyped: false })));
+  function applyPreset(preset: LabeledValues | undefined): void {
+    const changes = new Map([...changeByKey].filter(([, { typedField }]) => typedField !== null));
+    for (const entry of preset ? listFieldEntries(preset) : []) {
+      if (getValue(entry.key, changes).trim() === "") changes.set(entry.key, { ...entry, typedField: null });
+    }
+    setChangeByKey(changes);
   }
 
   const touchedFields = fields.filter(({ key }) => changeByKey.has(key));
@@ -87,8 +98,8 @@ export function useWorkFieldForm(
       value: getInputText(field),
       error: areErrorsShown ? parseField(field).error : null,
     })),
-    setValue: ({ key, label }, value) => addChanges([{ key, label, value, isTyped: true }]),
-    fillEmptyFields,
+    setValue,
+    applyPreset,
     hasChanges: touchedFields.some(
       (field) => parseField(field).value !== (initialValues.fieldValues[field.key] ?? ""),
     ),

@@ -11,13 +11,13 @@ import { savePair } from "../../store/pairThunks";
 import { selectSavingCount } from "../../store/sessionSlice";
 import type { Capture } from "../../types/records";
 import { CameraBottomBar } from "./CameraBottomBar";
-import { CameraStage, type CameraStageHandle } from "./CameraStage";
 import { AfterPhotoTopBar } from "./CameraTopBar";
 import { OpacitySlider } from "./OpacitySlider";
 import { OverlayLabel } from "./OverlayLabel";
 import { isLandscape, ReferenceOverlay } from "./ReferenceOverlay";
 import { ShutterButton } from "./ShutterButton";
 import { useCaptureSession } from "./useCaptureSession";
+import { ViewfinderArea, type ViewfinderAreaHandle } from "./ViewfinderArea";
 
 const DEFAULT_OPACITY_PERCENT = 40;
 
@@ -28,7 +28,7 @@ export function AfterPhotoView({ beforeCapture }: { beforeCapture: Capture }): R
   const { haptics } = useDeviceServices();
   const [opacityPercent, setOpacityPercent] = useState(DEFAULT_OPACITY_PERCENT);
   const [hasReferenceFailed, setHasReferenceFailed] = useState(false);
-  const stageRef = useRef<CameraStageHandle>(null);
+  const viewfinderAreaRef = useRef<ViewfinderAreaHandle>(null);
   const session = useCaptureSession((afterCapture) => {
     const pair = dispatch(savePair({ beforeId: beforeCapture.id, afterId: afterCapture.id }));
     if (pair && navigation.isFocused()) navigation.replace("Compare", { pairId: pair.id });
@@ -39,14 +39,14 @@ export function AfterPhotoView({ beforeCapture }: { beforeCapture: Capture }): R
   useBackHandler(isCapturing, () => haptics.play("warning"));
 
   function handleShutterPress(): void {
-    if (!session.hasUnsettledPress()) stageRef.current?.startCapture(session.camera.capturePhoto());
+    if (!session.hasUnsettledPress()) viewfinderAreaRef.current?.startCapture(session.camera.capturePhoto());
   }
 
   return (
     <>
       <AfterPhotoTopBar isDisabled={isCapturing} />
-      <CameraStage
-        ref={stageRef}
+      <ViewfinderArea
+        ref={viewfinderAreaRef}
         session={session}
         mode="photo"
         isMuted
@@ -69,7 +69,7 @@ export function AfterPhotoView({ beforeCapture }: { beforeCapture: Capture }): R
         {isLandscape(beforeCapture) && (
           <OverlayLabel icon="phone-rotate-landscape" text="Turn your phone sideways" />
         )}
-      </CameraStage>
+      </ViewfinderArea>
       <CameraBottomBar
         accessory={
           !hasReferenceFailed && <OpacitySlider percent={opacityPercent} onChange={setOpacityPercent} />

@@ -13,14 +13,14 @@ interface CameraFailedViewProps {
 }
 
 export function CameraFailedView({ failures, onRetry }: CameraFailedViewProps): ReactElement {
-  const lostKind = failures.filter(({ step }) => step === "capture").pop()?.kind;
+  const failedKind = failures.filter(({ step }) => step === "capture").pop()?.kind;
   useAnnouncement(TITLE);
   return (
     <EmptyState
       appearance="dark"
       icon="camera-off-outline"
       title={TITLE}
-      message={lostKind ? `Your ${lostKind} wasn’t ${CAPTURE_VERBS[lostKind]}. ${ADVICE}` : ADVICE}
+      message={failedKind ? `Your ${failedKind} wasn’t ${CAPTURE_VERBS[failedKind]}. ${ADVICE}` : ADVICE}
       action={{ label: "Try again", onPress: onRetry }}
     />
   );

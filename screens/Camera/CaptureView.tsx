@@ -11,7 +11,6 @@ import type { RootState } from "../../store/types";
 import type { Capture, CaptureKind } from "../../types/records";
 import { AddDetailsSheet } from "./AddDetailsSheet";
 import { CameraBottomBar } from "./CameraBottomBar";
-import { CameraStage, type CameraStageHandle } from "./CameraStage";
 import { ContextTopBar } from "./CameraTopBar";
 import { KeptDetailsChip } from "./KeptDetailsChip";
 import { LocalOnlyNotice } from "./LocalOnlyNotice";
@@ -23,6 +22,7 @@ import { useCaptureSession } from "./useCaptureSession";
 import { useRecording } from "./useRecording";
 import { useVideoAudio } from "./useVideoAudio";
 import { InterruptionNotice, VideoModeNotices } from "./VideoNotices";
+import { ViewfinderArea, type ViewfinderAreaHandle } from "./ViewfinderArea";
 
 function selectShouldAskForDetails(state: RootState, capture: Capture): boolean {
   return selectSettings(state).askForDetails && selectKeptDetails(state, getDay(capture.takenAt)) === null;
@@ -35,7 +35,7 @@ export function CaptureView({ isFirstLaunch }: { isFirstLaunch: boolean }): Reac
   const { haptics } = useDeviceServices();
   const [mode, setMode] = useState<CaptureKind>("photo");
   const [detailsCapture, setDetailsCapture] = useState<Capture | null>(null);
-  const stageRef = useRef<CameraStageHandle>(null);
+  const viewfinderAreaRef = useRef<ViewfinderAreaHandle>(null);
   const session = useCaptureSession((capture) => {
     if (navigation.isFocused() && selectShouldAskForDetails(store.getState(), capture))
       setDetailsCapture(capture);
@@ -44,25 +44,36 @@ export function CaptureView({ isFirstLaunch }: { isFirstLaunch: boolean }): Reac
   const recording = useRecording(session.camera, audio);
   const isRecording = recording.startMs !== null;
 
+  function startCapture(cameraCall: Promise<string>): void {
+    // A press can arrive while the previous capture's sheet is opening, and that sheet would cover the shutter.
+    setDetailsCapture(null);
+    viewfinderAreaRef.current?.startCapture(cameraCall);
+  }
+
   function handlePhotoPress(): void {
     if (session.isQueueFull()) haptics.play("warning");
-    else stageRef.current?.startCapture(session.camera.capturePhoto());
+    else startCapture(session.camera.capturePhoto());
   }
 
   function handleVideoPress(): void {
-    if (recording.hasStarted()) recording.stop();
-    else stageRef.current?.startCapture(recording.start());
+    if (recording.hasStarted()) recording.stopRecording();
+    else startCapture(recording.startRecording());
   }
 
   return (
     <>
       <ContextTopBar isDisabled={isRecording} />
-      <CameraStage ref={stageRef} session={session} mode={mode} isMuted={mode === "photo" || audio !== "on"}>
+      <ViewfinderArea
+        ref={viewfinderAreaRef}
+        session={session}
+        mode={mode}
+        isMuted={mode === "photo" || audio !== "on"}
+      >
         <InterruptionNotice cause={recording.interruptionCause} onDismiss={recording.clearInterruption} />
         {!isRecording && <KeptDetailsChip isActive={session.isActive} />}
         {!isRecording && mode === "video" && <VideoModeNotices audio={audio} />}
         {isFirstLaunch && <LocalOnlyNotice />}
-      </CameraStage>
+      </ViewfinderArea>
       <CameraBottomBar
         accessory={
           recording.startMs === null ? (

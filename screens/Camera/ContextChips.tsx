@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Chip } from "../../components/Chip";
 import { PresetPickerSheet } from "../../components/PresetPickerSheet";
 import { ProjectPickerSheet } from "../../components/ProjectPickerSheet";
+import { NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { selectActivePreset } from "../../store/presetsSlice";
@@ -53,7 +54,7 @@ export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElem
       <Chip
         appearance="dark"
         icon="tune-variant"
-        label={preset?.name ?? "No preset"}
+        label={preset?.name ?? NO_PRESET_LABEL}
         accessibilityLabel={`Preset: ${preset?.name ?? "none"}`}
         isDisabled={isDisabled}
         onPress={() => setOpenPicker("preset")}

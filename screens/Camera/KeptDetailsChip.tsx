@@ -7,13 +7,12 @@ import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
 import { TAG_LABELS } from "../../constants/messages";
 import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
-import { getDay } from "../../domain/timestamps";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { selectKeptDetails } from "../../store/captureThunks";
 import { settingsChanged } from "../../store/settingsSlice";
 import type { KeptDetails } from "../../types/records";
 import { KeptDetailsSheet } from "./KeptDetailsSheet";
-import { useCurrentMinute } from "./useClockValue";
+import { useCurrentDay } from "./useClockValue";
 
 /** "Before · Kitchen · 14" */
 function summarizeDetails({ tag, fieldValues }: KeptDetails): string {
@@ -23,7 +22,7 @@ function summarizeDetails({ tag, fieldValues }: KeptDetails): string {
 
 export function KeptDetailsChip({ isActive }: { isActive: boolean }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const today = getDay(useCurrentMinute(isActive));
+  const today = useCurrentDay(isActive);
   const keptDetails = useAppSelector((state) => selectKeptDetails(state, today));
   const [isEditing, setIsEditing] = useState(false);
   if (keptDetails === null && isEditing) setIsEditing(false);

@@ -18,7 +18,7 @@ interface LiveViewfinderProps {
   isScreenFocused: boolean;
   /** Whether a camera call is pending. */
   isCapturing: boolean;
-  /** Drawn over the live picture and under the tools. */
+  /** Drawn over the camera preview and under the tools. */
   children: ReactNode;
 }
 

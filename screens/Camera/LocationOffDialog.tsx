@@ -36,17 +36,17 @@ export function LocationOffDialog({
     dispatch(settingsChanged({ locationEnabled: true }));
   }
 
-  const actions: Record<LocationOffReason, { label: string; run: PressHandler }> = {
-    settingOff: { label: "Turn on location", run: enableSetting },
-    permissionUndetermined: { label: "Allow location", run: onRequestPermission },
-    permissionDenied: { label: "Open phone settings", run: openSystemSettings },
-    serviceOff: { label: "Open phone settings", run: openSystemSettings },
+  const actions: Record<LocationOffReason, { label: string; onPress: PressHandler }> = {
+    settingOff: { label: "Turn on location", onPress: enableSetting },
+    permissionUndetermined: { label: "Allow location", onPress: onRequestPermission },
+    permissionDenied: { label: "Open phone settings", onPress: openSystemSettings },
+    serviceOff: { label: "Open phone settings", onPress: openSystemSettings },
   };
   const action = actions[reason];
 
   function closeAndRunAction(): ReturnType<PressHandler> {
     onClose();
-    return action.run();
+    return action.onPress();
   }
 
   return (

@@ -6,7 +6,7 @@ import { AppText } from "../../components/AppText";
 import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
 
 const STEP_PERCENT = 10;
-/** Below 100, so that the live picture never disappears. */
+/** Below 100, so that the camera preview never disappears. */
 const MAX_PERCENT = 90;
 const THUMB_SIZE = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];

@@ -12,7 +12,7 @@ interface OverlayLabelProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A short statement on a dark panel, which is readable over the live picture. */
+/** A short statement on a dark panel, which is readable over the camera preview. */
 export function OverlayLabel({ icon, text, variant = "label", style }: OverlayLabelProps): ReactElement {
   return (
     <View style={[styles.label, style]}>

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from "react";
 
-import { createTimestamp } from "../../domain/timestamps";
+import { createTimestamp, getToday } from "../../domain/timestamps";
 import { useDeviceServices } from "../../hooks/useDeviceServices";
 
 const MINUTE_MS = 60_000;
@@ -28,4 +28,10 @@ export function useCurrentMinute(isActive: boolean): string {
   return useClockValue(isActive, (nowMs) =>
     createTimestamp(clock, Math.floor(nowMs / MINUTE_MS) * MINUTE_MS),
   );
+}
+
+/** Unlike `useToday`, renders again at midnight while the screen stays open. */
+export function useCurrentDay(isActive: boolean): string {
+  const { clock } = useDeviceServices();
+  return useClockValue(isActive, () => getToday(clock));
 }

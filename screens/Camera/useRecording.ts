@@ -26,8 +26,8 @@ interface Recording {
   /** Unlike `startMs`, is current between a press and the next render. */
   hasStarted: () => boolean;
   /** Resolves with the URI of the camera's file when the recording ends. */
-  start: () => Promise<string>;
-  stop: () => void;
+  startRecording: () => Promise<string>;
+  stopRecording: () => void;
   /** Why the last recording ended without the user. */
   interruptionCause: InterruptionCause | null;
   clearInterruption: () => void;
@@ -54,7 +54,7 @@ export function useRecording(camera: CameraController, audio: VideoAudio): Recor
     active.stopController.abort();
   }
 
-  function stop(): void {
+  function stopRecording(): void {
     haptics.play("shutter");
     requestStop("user");
   }
@@ -64,7 +64,7 @@ export function useRecording(camera: CameraController, audio: VideoAudio): Recor
     return (await readUsableBytes(fileStore)) < SIZE_LIMIT_TOLERANCE_BYTES ? "storage" : "camera";
   }
 
-  async function start(): Promise<string> {
+  async function startRecording(): Promise<string> {
     const active: ActiveRecording = { stopController: new AbortController(), stopCause: null };
     const { signal } = active.stopController;
     signal.addEventListener("abort", () => setIsStopping(true));
@@ -89,14 +89,14 @@ export function useRecording(camera: CameraController, audio: VideoAudio): Recor
   useEffect(() => {
     if (!isAppInForeground) stopForBackground();
   }, [isAppInForeground]);
-  useBackHandler(startMs !== null, stop);
+  useBackHandler(startMs !== null, stopRecording);
 
   return {
     startMs,
     isStopping,
     hasStarted: () => activeRef.current !== null,
-    start,
-    stop,
+    startRecording,
+    stopRecording,
     interruptionCause,
     clearInterruption: () => setInterruptionCause(null),
   };

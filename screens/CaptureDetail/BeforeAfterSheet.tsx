@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
+import { NO_TAG_LABEL } from "../../components/TagControl";
 import { TAG_LABELS } from "../../constants/messages";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useToast";
@@ -13,7 +14,7 @@ import { usePairActions } from "./usePairActions";
 const TAG_CHOICES: readonly { tag: CaptureTag | null; title: string; subtitle?: string }[] = [
   { tag: "before", title: "Set as Before", subtitle: "How it looked before the work" },
   { tag: "after", title: "Set as After", subtitle: "The finished work" },
-  { tag: null, title: "No tag" },
+  { tag: null, title: NO_TAG_LABEL },
 ];
 
 interface BeforeAfterSheetProps {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 
 import { ScreenBar } from "../../components/ScreenBar";
+import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { formatRelativeDateTime } from "../../domain/timestamps";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useToday } from "../../hooks/useToday";
@@ -23,7 +24,7 @@ export function CaptureBar({ sequence, ...barProps }: CaptureBarProps): ReactEle
       {...barProps}
       appearance="dark"
       title={formatRelativeDateTime(sequence.current.takenAt, today, timeFormat)}
-      subtitle={`${formatPosition(sequence)} · ${projectName ?? "No project"}`}
+      subtitle={`${formatPosition(sequence)} · ${projectName ?? NO_PROJECT_LABEL}`}
     />
   );
 }

@@ -15,7 +15,7 @@ import { CaptureSummary } from "./CaptureSummary";
 import { DetailsCard } from "./DetailsCard";
 import { IntegrityPanel } from "./IntegrityPanel/IntegrityPanel";
 import { formatStatusAnnouncement, getPanelStatus } from "./IntegrityPanel/panelStatus";
-import { MediaStage } from "./MediaStage";
+import { MediaArea } from "./MediaArea";
 import { type CaptureSequence, formatPosition, useCaptureSequence } from "./useCaptureSequence";
 import { useCopyText } from "./useCopyText";
 import { useVerification } from "./useVerification";
@@ -42,18 +42,18 @@ function CaptureDetailContent({ sequence }: { sequence: CaptureSequence }): Reac
   const panelOffsetRef = useRef(0);
   const [openAction, setOpenAction] = useState<OpenAction | null>(null);
 
-  // A delete can change the capture while its picture is scrolled out of view.
+  // A delete can change the capture while its media is scrolled out of view.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }, [capture.id, isMotionReduced]);
 
-  /** Brings the hashes and the disclaimer into view. For a missing file the collapsing stage does that. */
-  function revealPanel(result: VerifyResult): void {
+  /** Brings the hashes and the disclaimer into view. For a missing file the collapsing media area does that. */
+  function scrollToPanel(result: VerifyResult): void {
     if (result === "missing") return;
     scrollViewRef.current?.scrollTo({ y: panelOffsetRef.current - spacing.md, animated: !isMotionReduced });
   }
 
-  const { isChecking, startVerification } = useVerification(capture.id, revealPanel);
+  const { isChecking, startVerification } = useVerification(capture.id, scrollToPanel);
   const status = getPanelStatus(capture, isChecking);
   useAnnouncement(`${formatStatusAnnouncement(status, capture)} Capture ${formatPosition(sequence)}.`);
 
@@ -75,7 +75,7 @@ function CaptureDetailContent({ sequence }: { sequence: CaptureSequence }): Reac
         }
       />
       <ScrollView ref={scrollViewRef} style={styles.page}>
-        <MediaStage sequence={sequence} />
+        <MediaArea sequence={sequence} />
         <CaptureSummary capture={capture} />
         <View
           style={styles.cards}

@@ -17,7 +17,7 @@ import type { CaptureSequence } from "./useCaptureSequence";
 
 const PAGE_TRANSITION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const ACTIVATION_DISTANCE = 16;
-/** A release counts as if the finger had kept its velocity for this long, so that a short flick turns the page. */
+/** A release counts as if the finger had kept its velocity for this long, so that a short, fast swipe is enough. */
 const VELOCITY_PROJECTION_SECONDS = 0.2;
 const MIN_SWIPE_PAGE_FRACTION = 0.3;
 const MAX_OVERSCROLL_PAGE_FRACTION = 0.1;
@@ -57,7 +57,7 @@ export function CapturePager({
     fractionalIndex.set(isSameCapture ? index : withTiming(index, PAGE_TRANSITION));
   }, [current.id, fractionalIndex, index]);
 
-  const swipe = Gesture.Pan()
+  const swipeGesture = Gesture.Pan()
     .withTestId("capture-swipe")
     .enabled(isSwipeEnabled)
     .maxPointers(1)
@@ -77,14 +77,14 @@ export function CapturePager({
       if (step === -1 || step === 1) scheduleOnRN(moveBy, step);
     });
 
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .enabled(onTap !== undefined)
     .maxDistance(ACTIVATION_DISTANCE)
     .runOnJS(true)
     .onStart(() => onTap?.());
 
   return (
-    <GestureDetector gesture={Gesture.Race(swipe, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(swipeGesture, tapGesture)} touchAction="pan-y">
       <View style={styles.pager} collapsable={false}>
         {[previous, current, next].map(
           (capture, slotIndex) =>

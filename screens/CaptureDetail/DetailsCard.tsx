@@ -5,6 +5,8 @@ import { Card } from "../../components/Card";
 import { DetailRow } from "../../components/DetailRow";
 import { RECOVERED_LABEL } from "../../domain/integrity";
 import { formatLocation } from "../../domain/location";
+import { NO_PRESET_LABEL } from "../../domain/presetGroups";
+import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { formatByteSize, formatDuration } from "../../domain/text";
 import { formatFullTimestamp } from "../../domain/timestamps";
 import { listFieldEntries } from "../../domain/workFields";
@@ -35,8 +37,8 @@ export function DetailsCard({ capture, onEdit }: DetailsCardProps): ReactElement
     <Card title="Details" action={{ label: "Edit", accessibilityLabel: "Edit details", onPress: onEdit }}>
       <DetailRow label="Taken" value={capture.recovered ? `${takenAt}\n${RECOVERED_LABEL}` : takenAt} />
       <DetailRow label="Location" value={formatLocation(capture.location)} />
-      <DetailRow label="Project" value={projectName ?? "No project"} />
-      <DetailRow label="Preset" value={presetName ?? "No preset"} />
+      <DetailRow label="Project" value={projectName ?? NO_PROJECT_LABEL} />
+      <DetailRow label="Preset" value={presetName ?? NO_PRESET_LABEL} />
       {listFieldEntries(capture).map(({ key, label, value }) => (
         <DetailRow key={key} label={label} value={value} />
       ))}

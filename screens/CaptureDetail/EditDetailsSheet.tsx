@@ -12,10 +12,11 @@ import { PresetPickerSheet } from "../../components/PresetPickerSheet";
 import { ProjectPickerSheet } from "../../components/ProjectPickerSheet";
 import { Sheet } from "../../components/Sheet";
 import { WorkFieldErrorSummary } from "../../components/WorkFieldErrorSummary";
-import { isPresetAvailable } from "../../domain/presetGroups";
+import { isPresetAvailable, NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { useAppSelector, useAppStore } from "../../hooks/useAppStore";
 import { useDetailsForm } from "../../hooks/useDetailsForm";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useToast } from "../../hooks/useToast";
 import { selectCaptureNames } from "../../store/captureSelectors";
 import { editCaptures } from "../../store/editThunks";
@@ -31,12 +32,13 @@ interface EditDetailsSheetProps {
 export function EditDetailsSheet({ capture, onClose }: EditDetailsSheetProps): ReactElement {
   const store = useAppStore();
   const showToast = useToast();
-  const [step, setStep] = useState<"form" | "project" | "preset" | "discard">("form");
+  const [openPicker, setOpenPicker] = useState<"project" | "preset" | null>(null);
   const [projectId, setProjectId] = useState(capture.projectId);
   const [presetId, setPresetId] = useState(capture.presetId);
   const form = useDetailsForm(capture, projectId);
   const isPresetChanged = presetId !== capture.presetId;
   const hasChanges = form.hasChanges || projectId !== capture.projectId || isPresetChanged;
+  const { requestClose, dialogProps } = useDiscardConfirmation(hasChanges, onClose);
   const { projectName, presetName } = useAppSelector(
     (state) =>
       selectCaptureNames(state, {
@@ -47,27 +49,22 @@ export function EditDetailsSheet({ capture, onClose }: EditDetailsSheetProps): R
     shallowEqual,
   );
 
-  function showForm(): void {
-    setStep("form");
+  function closePicker(): void {
+    setOpenPicker(null);
+  }
+
+  function changePreset(nextPresetId: string | null): void {
+    if (nextPresetId !== presetId)
+      form.workFields.applyPreset(selectPresetById(store.getState(), nextPresetId));
+    setPresetId(nextPresetId);
+    closePicker();
   }
 
   function changeProject(nextProjectId: string | null): void {
     const preset = selectPresetById(store.getState(), presetId);
-    if (preset && !isPresetAvailable(preset, nextProjectId)) setPresetId(null);
+    if (preset && !isPresetAvailable(preset, nextProjectId)) changePreset(null);
     setProjectId(nextProjectId);
-    showForm();
-  }
-
-  function changePreset(nextPresetId: string | null): void {
-    const preset = selectPresetById(store.getState(), nextPresetId);
-    if (preset && preset.id !== presetId) form.workFields.fillEmptyFields(preset);
-    setPresetId(nextPresetId);
-    showForm();
-  }
-
-  function requestClose(): void {
-    if (hasChanges) setStep("discard");
-    else onClose();
+    closePicker();
   }
 
   function saveDetails(): void {
@@ -83,7 +80,7 @@ export function EditDetailsSheet({ capture, onClose }: EditDetailsSheetProps): R
   return (
     <>
       <Sheet
-        isVisible={step === "form"}
+        isVisible={openPicker === null && !dialogProps.isVisible}
         title="Edit details"
         onDismiss={requestClose}
         footer={
@@ -102,33 +99,33 @@ export function EditDetailsSheet({ capture, onClose }: EditDetailsSheetProps): R
             icon="folder-outline"
             title="Project"
             subtitle={projectName ?? NO_PROJECT_LABEL}
-            onPress={() => setStep("project")}
+            onPress={() => setOpenPicker("project")}
           />
           <ListRow
             isFlush
             icon="tune-variant"
             title="Preset"
-            subtitle={presetName ?? "No preset"}
-            onPress={() => setStep("preset")}
+            subtitle={presetName ?? NO_PRESET_LABEL}
+            onPress={() => setOpenPicker("preset")}
           />
         </View>
         <CaptureDetailsForm form={form} />
         <Footnote text={`Editing details never changes the ${capture.kind} or its fingerprint.`} />
       </Sheet>
       <ProjectPickerSheet
-        isVisible={step === "project"}
+        isVisible={openPicker === "project"}
         selectedProjectId={projectId}
         onSelect={changeProject}
-        onDismiss={showForm}
+        onDismiss={closePicker}
       />
       <PresetPickerSheet
-        isVisible={step === "preset"}
+        isVisible={openPicker === "preset"}
         projectId={projectId}
         selectedPresetId={presetId}
         onSelect={changePreset}
-        onDismiss={showForm}
+        onDismiss={closePicker}
       />
-      <DiscardDialog isVisible={step === "discard"} onDiscard={onClose} onKeepEditing={showForm} />
+      <DiscardDialog {...dialogProps} />
     </>
   );
 }

@@ -86,7 +86,7 @@ function ViewerPage(props: ViewerPageProps): ReactElement {
   );
   if (!isZoomable(capture)) return media;
 
-  // A drag pans the photo while it is zoomed, and otherwise turns the page.
+  // A drag pans the photo while it is zoomed, and otherwise changes the page.
   return (
     <ResumableZoom
       style={frameSize}

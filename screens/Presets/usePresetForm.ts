@@ -31,6 +31,12 @@ interface PresetFormState {
 
 const BLANK_VALUES = { name: "", category: null, projectId: null, fieldValues: {}, fieldLabels: {} };
 
+/** Omits the blank rows, which are not saved. */
+function serializeForm(form: PresetForm): string {
+  const customRows = form.customRows.filter(({ label, text }) => label !== "" || text !== "");
+  return JSON.stringify({ ...form, customRows });
+}
+
 export function usePresetForm(presetId: string | null): PresetFormState {
   const presets = useAppSelector(selectPresets);
   const { activeProjectId, defaultTemplate } = useAppSelector(selectSettings);
@@ -67,7 +73,7 @@ export function usePresetForm(presetId: string | null): PresetFormState {
     form,
     context,
     errors: validatePresetForm(form, context),
-    hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
+    hasChanges: serializeForm(form) !== serializeForm(initialForm),
     updateForm,
     startCopy,
   };

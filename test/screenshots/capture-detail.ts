@@ -6,6 +6,7 @@ import {
   SAMPLE_VIDEO_NAME,
   verifyCapture,
 } from "../e2e/support/captureDetailActions";
+import { suspendHashing } from "../e2e/support/hashingFaults";
 import { deleteOriginal, replaceFileBytes } from "../e2e/support/previewActions";
 import type { ScreenState } from "./harness/screenStates";
 
@@ -17,6 +18,15 @@ async function openAction(page: Page, buttonName: string) {
 
 export const screenStates: ScreenState[] = [
   { name: "unchecked", steps: (page) => openCaptureDetail(page) },
+  {
+    name: "checking",
+    steps: async (page) => {
+      await openCaptureDetail(page);
+      await suspendHashing(page);
+      await getButton(page, "Verify").click();
+      await page.getByText("Reading the file").waitFor();
+    },
+  },
   {
     name: "match",
     steps: async (page) => {
@@ -36,6 +46,24 @@ export const screenStates: ScreenState[] = [
     steps: async (page) => {
       await deleteOriginal(page, await openCaptureDetail(page));
       await verifyCapture(page, "File missing");
+    },
+  },
+  {
+    name: "recovered",
+    scenario: "recovered",
+    steps: async (page) => {
+      await page.getByText("1 capture recovered").waitFor();
+      await openCaptureDetail(page, /^Photo, /);
+      await page.getByText("1 capture recovered").waitFor({ state: "hidden" });
+    },
+  },
+  { name: "paired", steps: (page) => openCaptureDetail(page, /^Photo, .*After/) },
+  {
+    name: "menu",
+    steps: async (page) => {
+      await openCaptureDetail(page);
+      await getButton(page, "More options").click();
+      await page.getByRole("menuitem", { name: "Verify" }).waitFor();
     },
   },
   {

@@ -38,6 +38,23 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
+    name: "name-error",
+    steps: async (page) => {
+      await openPresetEdit(page, "New preset");
+      await getButton(page, "Save preset").click();
+      await page.getByText("Enter a name for this preset.").waitFor();
+    },
+  },
+  {
+    name: "discard",
+    steps: async (page) => {
+      await openPresetEdit(page, "Edit Electrical");
+      await page.getByRole("textbox", { name: "Name", exact: true }).fill("Wiring");
+      await getButton(page, "Close").click();
+      await getButton(page, "Keep editing").waitFor();
+    },
+  },
+  {
     name: "delete",
     steps: async (page) => {
       await openPresetEdit(page, "Edit Electrical");

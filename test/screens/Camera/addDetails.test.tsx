@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { settingsChanged } from "../../../store/settingsSlice";
 import {
@@ -103,6 +103,19 @@ test("stays closed while a later press is pending", async () => {
   expect(await readStoredCaptures(device)).toHaveLength(1);
   expect(queryDetailsSheet()).toBeNull();
   finishSecondWrite();
+  expect(await findDetailsSheet()).toBeOnTheScreen();
+});
+
+test("a press while the sheet is opening closes it until that photo is saved", async () => {
+  const device = createTestDevice();
+  const user = await renderApp(device);
+  await capturePhoto(user);
+  const finishWrite = device.camera.pauseCaptures();
+
+  fireEvent.press(screen.getByRole("button", { name: "Take photo", includeHiddenElements: true }));
+
+  await waitFor(() => expect(queryDetailsSheet()).toBeNull());
+  finishWrite();
   expect(await findDetailsSheet()).toBeOnTheScreen();
 });
 

@@ -16,6 +16,26 @@ async function emitCurrentFix(device: TestDevice, overrides = {}) {
   return fix;
 }
 
+type Element = typeof screen.root;
+
+function listHostElements(container: Element) {
+  return container.findAll(({ type }) => typeof type === "string");
+}
+
+/** Resolves with the host elements that received a new props object during `action`. */
+async function listRenderedElements(action: () => Promise<unknown>) {
+  const previousProps = new Set(listHostElements(screen.UNSAFE_root).map(({ props }) => props));
+  await action();
+  return listHostElements(screen.UNSAFE_root).filter(({ props }) => !previousProps.has(props));
+}
+
+function describeElementsOutside(elements: Element[], containers: Element[]) {
+  const containedElements = new Set(containers.flatMap(listHostElements));
+  return elements
+    .filter((element) => !containedElements.has(element))
+    .map(({ type, props }) => props.testID ?? props.accessibilityLabel ?? type);
+}
+
 test("the status and the stamp go from searching to the fix", async () => {
   const device = createTestDevice();
   await renderApp(device);
@@ -142,16 +162,40 @@ describe("as time passes", () => {
     expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
   });
 
-  test("a new minute and a new fix update the stamp without rendering the viewfinder", async () => {
+  /** Shows the kept details chip too, because it also reads the clock. */
+  async function setUpFullOverlay() {
     const device = createTestDevice();
+    const keptDetails = {
+      tag: "before",
+      fieldValues: {},
+      fieldLabels: {},
+      projectId: null,
+      day: "2027-01-08",
+    } as const;
+    (await launchStore(device)).dispatch(settingsChanged({ keptDetails }));
     await renderApp(device);
-    const viewfinderProps = device.camera.getViewfinderProps();
+    await screen.findByRole("button", { name: "Kept details: Before" });
+    await advanceTime(device, 5_000);
+    return device;
+  }
 
-    await advanceTime(device, 60_000);
-    await emitCurrentFix(device);
+  test("a new minute renders only the stamp", async () => {
+    const device = await setUpFullOverlay();
 
-    expect(screen.getByText("4:10")).toBeOnTheScreen();
-    expect(device.camera.getViewfinderProps()).toBe(viewfinderProps);
+    const renderedElements = await listRenderedElements(() => advanceTime(device, 60_000));
+
+    expect(renderedElements.includes(screen.getByText("4:10"))).toBe(true);
+    expect(describeElementsOutside(renderedElements, [screen.getByTestId("stamp")])).toEqual([]);
+  });
+
+  test("a new fix renders only the stamp and the location status", async () => {
+    const device = await setUpFullOverlay();
+
+    const renderedElements = await listRenderedElements(() => emitCurrentFix(device));
+
+    const containers = [screen.getByTestId("stamp"), screen.getByLabelText("Location found, ±5 m")];
+    expect(containers.every((container) => renderedElements.includes(container))).toBe(true);
+    expect(describeElementsOutside(renderedElements, containers)).toEqual([]);
   });
 
   test("switching on the phone's location starts the watch", async () => {

@@ -34,7 +34,7 @@ function delayCameraStart(device: TestDevice) {
   return callbacks;
 }
 
-test("a press stores the camera's bytes with their hash and plays the shutter haptic", async () => {
+test("a press stores the camera's bytes with their hash", async () => {
   const device = createTestDevice();
   const photoBytes = await createJpeg();
   device.camera.queuePhoto(photoBytes);
@@ -44,6 +44,15 @@ test("a press stores the camera's bytes with their hash and plays the shutter ha
 
   const sha256 = computeSha256(photoBytes);
   expect(await readStoredCaptures(device)).toMatchObject([{ sha256, fileName: "20270108_No-project_1.jpg" }]);
+});
+
+test("a press plays the shutter haptic before the photo is written", async () => {
+  const device = createTestDevice();
+  const user = await renderApp(device);
+  device.camera.pauseCaptures();
+
+  await pressShutter(user);
+
   expect(device.haptics.effects).toEqual(["shutter"]);
 });
 
@@ -90,15 +99,24 @@ test("with three presses queued the shutter is busy and refuses a fourth", async
   expect(await readStoredCaptures(device)).toHaveLength(3);
 });
 
-test("pending saves do not hold up the camera, and the Library button shows them", async () => {
+test("pending saves do not block the camera", async () => {
   const device = createTestDevice();
   const user = await renderApp(device);
-  const finishSaves = pauseSaves(device);
+  pauseSaves(device);
 
   await pressShutter(user, 5);
 
   await waitFor(() => expect(device.camera.photoCallCount).toBe(5));
-  expect(screen.getByRole("button", { name: "Library" })).toHaveTextContent(/Saving…/);
+});
+
+test("the Library button is busy until the save has finished", async () => {
+  const device = createTestDevice();
+  const user = await renderApp(device);
+  const finishSaves = pauseSaves(device);
+
+  await pressShutter(user);
+
+  expect(await screen.findByRole("button", { name: "Library", busy: true })).toHaveTextContent(/Saving…/);
   finishSaves();
   await findDetailsSheet();
   await user.press(screen.getByRole("button", { name: "Skip" }));
@@ -158,31 +176,56 @@ test("a press after a return from the Library waits for the camera to start agai
   expect(await findDetailsSheet()).toBeOnTheScreen();
 });
 
-test("a failed camera call is reported until dismissed, and the next press works", async () => {
-  const device = createTestDevice();
-  const user = await renderApp(device);
-  device.camera.failNextCapture();
+describe("a failed camera call", () => {
+  async function setUpFailedCall() {
+    const device = createTestDevice();
+    const user = await renderApp(device);
+    device.camera.failNextCapture();
+    await pressShutter(user);
+    await screen.findByText("1 photo couldn’t be taken. Try again.");
+    return { device, user };
+  }
 
-  await pressShutter(user);
-  expect(await screen.findByText("1 photo couldn’t be taken. Try again.")).toBeOnTheScreen();
-  await user.press(screen.getByRole("button", { name: "Dismiss" }));
-  expect(screen.queryByText(/couldn’t be taken/)).toBeNull();
-  await capturePhoto(user);
+  test("is reported until it is dismissed", async () => {
+    const { user } = await setUpFailedCall();
 
-  expect(await readStoredCaptures(device)).toHaveLength(1);
+    await user.press(screen.getByRole("button", { name: "Dismiss" }));
+
+    expect(screen.queryByText(/couldn’t be taken/)).toBeNull();
+  });
+
+  test("does not affect the next press", async () => {
+    const { device, user } = await setUpFailedCall();
+
+    await capturePhoto(user);
+
+    expect(await readStoredCaptures(device)).toHaveLength(1);
+  });
 });
 
-test("a failed save is reported without the sheet, and the next launch recovers the photo", async () => {
-  const device = createTestDevice();
-  const user = await renderApp(device);
-  jest.spyOn(device.fileStore, "move").mockRejectedValueOnce(new Error("ENOSPC"));
+describe("a failed save", () => {
+  async function setUpFailedSave() {
+    const device = createTestDevice();
+    const user = await renderApp(device);
+    jest.spyOn(device.fileStore, "move").mockRejectedValueOnce(new Error("ENOSPC"));
+    await pressShutter(user);
+    await screen.findByText(/1 photo couldn’t be saved/);
+    await act(flushPromises);
+    return device;
+  }
 
-  await pressShutter(user);
+  test("is reported in place of the sheet", async () => {
+    await setUpFailedSave();
 
-  expect(await screen.findByText(/1 photo couldn’t be saved/)).toBeOnTheScreen();
-  await act(flushPromises);
-  expect(queryDetailsSheet()).toBeNull();
-  device.clock.advanceBy(60_000);
-  await relaunchApp(device);
-  expect(await readStoredCaptures(device)).toMatchObject([{ recovered: true }]);
+    expect(queryDetailsSheet()).toBeNull();
+  });
+
+  test("is recovered by the next launch", async () => {
+    const device = await setUpFailedSave();
+    device.clock.advanceBy(60_000);
+
+    await relaunchApp(device);
+
+    expect(await readStoredCaptures(device)).toMatchObject([{ recovered: true }]);
+  });
 });

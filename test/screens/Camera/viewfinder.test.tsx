@@ -5,12 +5,12 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { pressShutter } from "../../support/cameraActions";
 import { renderApp } from "../../support/renderApp";
 import { createTestDevice } from "../../support/testDevice";
+import { pressButton } from "../../support/userActions";
 
 async function setUpCamera() {
   const device = createTestDevice();
   const user = await renderApp(device);
-  const pressButton = (name: string) => user.press(screen.getByRole("button", { name }));
-  return { device, user, pressButton, getProps: device.camera.getViewfinderProps };
+  return { device, user, getProps: device.camera.getViewfinderProps };
 }
 
 async function pinchTo(scale: number) {
@@ -34,11 +34,11 @@ test("stays 3:4 when the bars leave less than the full height", async () => {
 });
 
 test("the flash cycles through auto, on and off", async () => {
-  const { pressButton, getProps } = await setUpCamera();
+  const { user, getProps } = await setUpCamera();
   const flashModes = [];
 
   for (const name of ["Flash: auto", "Flash: on", "Flash: off"]) {
-    await pressButton(name);
+    await pressButton(user, name);
     flashModes.push(getProps()?.flash);
   }
 
@@ -46,10 +46,10 @@ test("the flash cycles through auto, on and off", async () => {
 });
 
 test("flipping the camera resets the zoom", async () => {
-  const { pressButton, getProps } = await setUpCamera();
-  await pressButton("Zoom in");
+  const { user, getProps } = await setUpCamera();
+  await pressButton(user, "Zoom in");
 
-  await pressButton("Switch to front camera");
+  await pressButton(user, "Switch to front camera");
 
   expect(getProps()).toMatchObject({ facing: "front", zoom: 0 });
 });
@@ -64,11 +64,11 @@ test("the camera cannot be flipped while a photo is pending", async () => {
 });
 
 test("the zoom buttons step in and back out", async () => {
-  const { pressButton, getProps } = await setUpCamera();
+  const { user, getProps } = await setUpCamera();
 
-  await pressButton("Zoom in");
+  await pressButton(user, "Zoom in");
   expect(getProps()?.zoom).toBeGreaterThan(0);
-  await pressButton("Zoom out");
+  await pressButton(user, "Zoom out");
 
   expect(getProps()?.zoom).toBe(0);
 });

@@ -13,30 +13,30 @@ import { PagerButtons } from "./PagerButtons";
 import type { CaptureSequence } from "./useCaptureSequence";
 import { usePairActions } from "./usePairActions";
 
-const MIN_STAGE_HEIGHT = 152;
+const MIN_AREA_HEIGHT = 152;
 /** The screen bar and the action bar, without the safe area. */
 const BARS_HEIGHT = 117;
 /** The summary and the panel down to its result, which stay in view so that Verify needs no scrolling. */
 const RESERVED_CONTENT_HEIGHT = 252;
 
-function useStageSize(isCollapsed: boolean): PixelSize {
+function useAreaSize(isCollapsed: boolean): PixelSize {
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = windowWidth - insets.left - insets.right;
   const viewportHeight = windowHeight - insets.top - insets.bottom - BARS_HEIGHT;
   const availableHeight = Math.min(width, viewportHeight - RESERVED_CONTENT_HEIGHT * fontScale);
-  return { width, height: isCollapsed ? MIN_STAGE_HEIGHT : Math.max(MIN_STAGE_HEIGHT, availableHeight) };
+  return { width, height: isCollapsed ? MIN_AREA_HEIGHT : Math.max(MIN_AREA_HEIGHT, availableHeight) };
 }
 
 /** The dark area at the top of Capture Detail, and the full-screen viewer that it opens. */
-export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactElement {
+export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const size = useStageSize(sequence.current.lastVerify === "missing");
+  const size = useAreaSize(sequence.current.lastVerify === "missing");
   const { suggestedAction } = usePairActions(sequence.current);
   const openViewer = isZoomable(sequence.current) ? () => setIsViewerOpen(true) : undefined;
 
   return (
-    <View style={[styles.stage, size]}>
+    <View style={[styles.area, size]}>
       <CapturePager
         sequence={sequence}
         width={size.width}
@@ -77,7 +77,7 @@ export function MediaStage({ sequence }: { sequence: CaptureSequence }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  stage: { backgroundColor: colors.darkBackground },
+  area: { backgroundColor: colors.darkBackground },
   suggestionRow: {
     position: "absolute",
     left: MIN_TOUCH_SIZE,

@@ -13,26 +13,26 @@ import { ShutterFlash, type ShutterFlashHandle } from "./ShutterFlash";
 import type { CaptureSession } from "./useCaptureSession";
 import { ViewfinderFrame } from "./ViewfinderFrame";
 
-export interface CameraStageHandle {
+export interface ViewfinderAreaHandle {
   /** Fixes the details that the live stamp shows, and saves the file of `cameraCall` with them. */
   startCapture: (cameraCall: Promise<string>) => void;
 }
 
-interface CameraStageProps {
-  ref: Ref<CameraStageHandle>;
+interface ViewfinderAreaProps {
+  ref: Ref<ViewfinderAreaHandle>;
   session: CaptureSession;
   mode: CaptureKind;
   isMuted: boolean;
   /** Replaces the details that come from the active project and preset. */
   detailOverrides?: Partial<CaptureDraft>;
-  /** Drawn over the live picture and under the controls. */
+  /** Drawn over the camera preview and under the controls. */
   renderReference?: (frameSize: PixelSize) => ReactNode;
   /** Further notices. */
   children: ReactNode;
 }
 
 /** The viewfinder and everything that is drawn over it. */
-export function CameraStage({
+export function ViewfinderArea({
   ref,
   session,
   mode,
@@ -40,7 +40,7 @@ export function CameraStage({
   detailOverrides,
   renderReference,
   children,
-}: CameraStageProps): ReactElement {
+}: ViewfinderAreaProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useDeviceServices();
   const overlayRef = useRef<LiveOverlayHandle>(null);
