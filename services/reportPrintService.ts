@@ -1,15 +1,21 @@
-import pLimit from "p-limit";
+import pLimit, { type Limit } from "p-limit";
 
 import { PAPER_SIZES } from "../domain/report/paper";
 import { layOutReport, renderReportHtml } from "../domain/report/reportHtml";
-import type { DeviceServices } from "../types/device";
+import type { DeviceServices, Printer } from "../types/device";
 import type { Report, ReportFonts } from "../types/report";
 import { assertNotAborted, rejectOnAbort } from "./abortSignals";
 import { attempt } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 /** Concurrent jobs hang the printer, and a cancelled job runs on until it ends or the printer times out. */
-const limitPrintJobs = pLimit(1);
+const jobQueuesByPrinter = new WeakMap<Printer, Limit>();
+
+function getJobQueue(printer: Printer): Limit {
+  const jobQueue = jobQueuesByPrinter.get(printer) ?? pLimit(1);
+  jobQueuesByPrinter.set(printer, jobQueue);
+  return jobQueue;
+}
 
 async function readFonts({ fontFiles }: DeviceServices): Promise<ReportFonts> {
   return {
@@ -35,7 +41,8 @@ export async function printReport(
   const directoryUri = createTemporaryDirectoryUri(device);
   const printedUri = `${directoryUri}report.pdf`;
 
-  const printing = limitPrintJobs(async () => {
+  const enqueueJob = getJobQueue(printer);
+  const printing = enqueueJob(async () => {
     try {
       assertNotAborted(signal);
       await printer.printToFile(html, PAPER_SIZES[report.options.paper], printedUri);

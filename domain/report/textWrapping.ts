@@ -4,6 +4,8 @@
  */
 
 const CJK = "\\u2E80-\\u9FFF\\uF900-\\uFAFF\\uFF00-\\uFFEF";
+/** The combining marks and variation selectors that follow a CJK character. */
+const MARKS = "[\\u0300-\\u036F\\u3099\\u309A\\uFE00-\\uFE0F\\u{E0100}-\\u{E01EF}]";
 
 /** Widths in em. The first match applies. */
 const WIDTH_CLASSES: readonly (readonly [RegExp, number])[] = [
@@ -23,7 +25,7 @@ const WIDTH_CLASSES: readonly (readonly [RegExp, number])[] = [
 const DEFAULT_WIDTH_EM = 1.4;
 
 /** A line may break after a space, a hyphen, or a CJK character with its closing punctuation. */
-const WORD = new RegExp(`[${CJK}]\\p{M}*[、。，！？：；）」』]* *|[^ ${CJK}][^ ${CJK}-]*-* *| +`, "gu");
+const WORD = new RegExp(`[${CJK}]${MARKS}*[、。，！？：；）」』]* *|[^ ${CJK}][^ ${CJK}-]*-* *| +`, "gu");
 
 /** A character with its combining marks, skin tone and joined emoji, or a flag. */
 const CLUSTER = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\p{M}\u{1F3FB}-\u{1F3FF}]|\u200D.){0,8}/gu;
