@@ -1,9 +1,12 @@
 import type { KeyValueStore } from "../../types/storage";
 import { parseVersioned, serializeVersioned } from "./format";
 
+/** Android cannot read back a value over 2 MiB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_VALUE_LENGTH = 600_000;
+
 export interface CollectionSchema<Item> {
   name: string;
-  /** Keeps each value well below the 2 MB that Android can read back. */
+  /** Bounds the cost of rewriting a key. Large records fill a key sooner, at MAX_VALUE_LENGTH. */
   maxRecordsPerKey: number;
   isRecord: (value: unknown) => value is Item;
   /** Records of different partitions never share a key. */
@@ -36,6 +39,8 @@ function splitKey(key: string): { baseKey: string; keyIndex: number } {
 /** Tracks which key holds each record of a collection, so that a change rewrites only the keys it affects. */
 export class RecordCollection<Item extends { id: string }> {
   private readonly recordsByKey = new Map<string, Item[]>();
+  /** An upper bound of each value's serialized length, which is exact after a load or a write. */
+  private readonly lengthByKey = new Map<string, number>();
   private readonly keyById = new Map<string, string>();
   private readonly lastKeyIndexByBaseKey = new Map<string, number>();
   private readonly dirtyKeys = new Set<string>();
@@ -47,7 +52,7 @@ export class RecordCollection<Item extends { id: string }> {
     return key.split(/[/:]/)[0] === this.schema.name;
   }
 
-  /** Adopts the stored values, and returns those that were wholly or partly corrupt. Throws NewerFormatError. */
+  /** Indexes the stored values, and returns those that were wholly or partly corrupt. Throws NewerFormatError. */
   load(storedValues: readonly StoredValue[]): StoredValue[] {
     const corruptValues: StoredValue[] = [];
     for (const { key, text } of storedValues) {
@@ -57,7 +62,8 @@ export class RecordCollection<Item extends { id: string }> {
         corruptValues.push({ key, text });
         this.dirtyKeys.add(key);
       }
-      this.adoptRecords(key, records);
+      this.lengthByKey.set(key, text.length);
+      this.indexRecords(key, records);
     }
     return corruptValues;
   }
@@ -75,15 +81,20 @@ export class RecordCollection<Item extends { id: string }> {
 
   put(record: Item): void {
     const baseKey = this.getBaseKey(record);
+    const recordLength = JSON.stringify(record).length;
     const currentKey = this.keyById.get(record.id);
-    const keepsKey = currentKey !== undefined && splitKey(currentKey).baseKey === baseKey;
-    const key = keepsKey ? currentKey : this.findKeyWithCapacity(baseKey);
+    const keepsKey =
+      currentKey !== undefined &&
+      splitKey(currentKey).baseKey === baseKey &&
+      (this.getRecordCount(currentKey) === 1 || this.canGrow(currentKey, recordLength));
+    const key = keepsKey ? currentKey : this.findKeyWithCapacity(baseKey, recordLength);
     if (!keepsKey) this.remove(record.id);
 
     const records = this.recordsByKey.get(key) ?? [];
     const index = records.findIndex(({ id }) => id === record.id);
     records[index === -1 ? records.length : index] = record;
     this.recordsByKey.set(key, records);
+    this.lengthByKey.set(key, (this.lengthByKey.get(key) ?? 0) + recordLength);
     this.keyById.set(record.id, key);
     this.dirtyKeys.add(key);
   }
@@ -116,11 +127,11 @@ export class RecordCollection<Item extends { id: string }> {
   async writeDirtyKeys(keyValueStore: KeyValueStore): Promise<void> {
     for (const key of [...this.dirtyKeys]) {
       const records = this.recordsByKey.get(key) ?? [];
+      const text = serializeVersioned(records);
+      this.lengthByKey.set(key, text.length);
       this.dirtyKeys.delete(key);
       try {
-        await (records.length === 0
-          ? keyValueStore.remove(key)
-          : keyValueStore.set(key, serializeVersioned(records)));
+        await (records.length === 0 ? keyValueStore.remove(key) : keyValueStore.set(key, text));
       } catch (error) {
         this.dirtyKeys.add(key);
         throw error;
@@ -128,7 +139,7 @@ export class RecordCollection<Item extends { id: string }> {
     }
   }
 
-  private adoptRecords(key: string, records: Item[]): void {
+  private indexRecords(key: string, records: Item[]): void {
     const { baseKey, keyIndex } = splitKey(key);
     if (keyIndex > (this.lastKeyIndexByBaseKey.get(baseKey) ?? 0))
       this.lastKeyIndexByBaseKey.set(baseKey, keyIndex);
@@ -143,7 +154,9 @@ export class RecordCollection<Item extends { id: string }> {
     const { getRevision = () => 0 } = this.schema;
     const otherKey = this.keyById.get(record.id) ?? key;
     const otherRecord = this.recordsByKey.get(otherKey)?.find(({ id }) => id === record.id) ?? record;
-    const isNewer = getRevision(record) > getRevision(otherRecord);
+    // Within a partition, a record that outgrows its key moves to a later one.
+    const keyIndexDifference = splitKey(key).keyIndex - splitKey(otherKey).keyIndex;
+    const isNewer = (getRevision(record) - getRevision(otherRecord) || keyIndexDifference) > 0;
     this.keyById.set(record.id, isNewer ? key : otherKey);
     this.staleCopies.add({ key: isNewer ? otherKey : key, id: record.id });
   }
@@ -153,10 +166,20 @@ export class RecordCollection<Item extends { id: string }> {
     return getPartition === undefined ? name : `${name}/${getPartition(record)}`;
   }
 
-  private findKeyWithCapacity(baseKey: string): string {
+  private getRecordCount(key: string): number {
+    return this.recordsByKey.get(key)?.length ?? 0;
+  }
+
+  private canGrow(key: string, addedLength: number): boolean {
+    return (this.lengthByKey.get(key) ?? 0) + addedLength <= MAX_VALUE_LENGTH;
+  }
+
+  private findKeyWithCapacity(baseKey: string, recordLength: number): string {
     const lastKeyIndex = this.lastKeyIndexByBaseKey.get(baseKey) ?? 0;
-    const recordCount = this.recordsByKey.get(joinKey(baseKey, lastKeyIndex))?.length ?? 0;
-    const keyIndex = recordCount < this.schema.maxRecordsPerKey ? lastKeyIndex : lastKeyIndex + 1;
+    const lastKey = joinKey(baseKey, lastKeyIndex);
+    const hasCapacity =
+      this.getRecordCount(lastKey) < this.schema.maxRecordsPerKey && this.canGrow(lastKey, recordLength);
+    const keyIndex = hasCapacity ? lastKeyIndex : lastKeyIndex + 1;
     this.lastKeyIndexByBaseKey.set(baseKey, keyIndex);
     return joinKey(baseKey, keyIndex);
   }
