@@ -1,7 +1,7 @@
 import type { CaptureDraft, LabeledValues } from "../types/records";
 import type { FieldEntry } from "./workFields";
 
-/** Returns the details that an After photo takes from its Before photo, in place of the camera's. */
+/** Returns the details that an After photo takes from its Before photo, instead of the camera's. */
 export function getAfterDetails(
   beforeCapture: CaptureDraft,
 ): Omit<CaptureDraft, "id" | "kind" | "takenAt" | "location"> {

@@ -9,7 +9,7 @@ export type CaptureSearch = (captures: readonly Capture[], query: string) => rea
 
 /** Unicode normalization is slow on Hermes, and ASCII text does not need it. */
 function normalizeText(text: string): string {
-  return /[^ -~]/.test(text) ? normalizeSearchText(text) : text.toLowerCase();
+  return /[^ -~\n]/.test(text) ? normalizeSearchText(text) : text.toLowerCase();
 }
 
 /** Numbers are stored with a decimal point, so "1,5" also has to find "1.5". */

@@ -2,7 +2,7 @@ import type { CaptureTag } from "../types/records";
 import { createUniqueFileName } from "./fileNames";
 import type { PairPhotos } from "./pairs";
 import { getStampContent, type StampContent } from "./stamp";
-import { formatDay, getDay, type TimeFormat } from "./timestamps";
+import { formatCompactDay, getDay, type TimeFormat } from "./timestamps";
 
 export interface CompositeContent {
   fileName: string;
@@ -22,9 +22,9 @@ export function getCompositeContent(
 ): CompositeContent {
   const names = [projectName, title].filter((name) => name !== null);
   // The names come last, because the length limit cuts the end.
-  const baseName = [formatDay(getDay(after.takenAt), "yyyyMMdd"), "Before-After", ...names].join("_");
+  const baseName = [formatCompactDay(getDay(after.takenAt)), "Before-After", ...names].join("_");
   return {
-    fileName: createUniqueFileName(baseName, "jpg", () => false),
+    fileName: createUniqueFileName(baseName, "jpg"),
     heading: names.join(" · ").replace(/\s+/g, " "),
     stamps: {
       before: getStampContent(before, NO_NAMES, ["dateTime"], timeFormat),

@@ -1,6 +1,6 @@
 import { MAX_TEMPLATE_LENGTH } from "../constants/limits";
 import { getLengthError } from "./text";
-import { getDay, getTimeOfDay } from "./timestamps";
+import { formatCompactDay, getDay, getTimeOfDay } from "./timestamps";
 import { getFieldKey } from "./workFields";
 
 export interface TemplateValues {
@@ -29,7 +29,7 @@ export const BUILT_IN_TOKENS: readonly BuiltInToken[] = [
     text: "{date:YYYYMMDD}",
     label: "Date",
     isDateOrSeq: true,
-    resolve: ({ takenAt }) => getDay(takenAt).replace(/-/g, ""),
+    resolve: ({ takenAt }) => formatCompactDay(getDay(takenAt)),
   },
   { text: "{time:HHmmss}", label: "Time", resolve: ({ takenAt }) => getTimeOfDay(takenAt).replace(/:/g, "") },
   { text: "{project}", label: "Project", resolve: ({ projectName }) => projectName ?? "No-project" },

@@ -13,17 +13,26 @@ export function getExtension(fileName: string): string {
   return fileName.slice(fileName.lastIndexOf(".") + 1).toLowerCase();
 }
 
+export function getBaseName(fileName: string): string {
+  return fileName.slice(0, fileName.lastIndexOf("."));
+}
+
 /** Returns a valid file name for `text`, with the first clash suffix (`_2`, `_3`, ...) that is not taken. */
 export function createUniqueFileName(
   text: string,
   extension: string,
-  isTaken: (fileName: string) => boolean,
+  isTaken: (fileName: string) => boolean = () => false,
 ): string {
   const sanitizedText = sanitizeBaseName(text);
-  for (let attempt = 1; ; attempt += 1) {
-    const suffix = attempt === 1 ? "" : `_${attempt}`;
+  for (let clashNumber = 1; ; clashNumber += 1) {
+    const suffix = clashNumber === 1 ? "" : `_${clashNumber}`;
     const baseName = sanitizedText.slice(0, MAX_FILE_NAME_LENGTH - suffix.length) + suffix;
     const fileName = `${baseName}.${extension}`;
     if (!isTaken(fileName) && !RESERVED_BASE_NAME.test(baseName)) return fileName;
   }
+}
+
+/** Returns `fileName` with the first clash suffix, if any, that makes it free. */
+export function resolveFileNameClash(fileName: string, isTaken: (fileName: string) => boolean): string {
+  return createUniqueFileName(getBaseName(fileName), getExtension(fileName), isTaken);
 }

@@ -9,17 +9,28 @@ export function getSeqKey({ projectId, takenAt }: SeqScope): string {
   return `${projectId ?? "unassigned"}/${getDay(takenAt)}`;
 }
 
+/** Identifies one `seq` value across the library. */
+export function getSeqId(scope: SeqScope, seq: number): string {
+  return `${getSeqKey(scope)}/${seq}`;
+}
+
 /** The file names and `seq` values in use, so that naming a capture does not scan the library. */
 export class NameIndex {
   private readonly lowercaseFileNames = new Set<string>();
   private readonly highestSeqByKey = new Map<string, number>();
+  private readonly allocatedSeqIds = new Set<string>();
 
-  load(captures: readonly Capture[], retiredSeqs: readonly RetiredSeq[]): void {
+  /** Returns the captures whose file name an earlier one in `captures` already has. */
+  load(captures: readonly Capture[], retiredSeqs: readonly RetiredSeq[]): Capture[] {
+    const clashingCaptures: Capture[] = [];
     for (const { id, seq } of retiredSeqs) this.reserveSeq(id, seq);
     for (const capture of captures) {
+      const nameCount = this.lowercaseFileNames.size;
       this.lowercaseFileNames.add(capture.fileName.toLowerCase());
+      if (this.lowercaseFileNames.size === nameCount) clashingCaptures.push(capture);
       this.reserveSeq(getSeqKey(capture), capture.seq);
     }
+    return clashingCaptures;
   }
 
   getNextSeq(scope: SeqScope): number {
@@ -29,7 +40,13 @@ export class NameIndex {
   allocateSeq(scope: SeqScope): number {
     const seq = this.getNextSeq(scope);
     this.reserveSeq(getSeqKey(scope), seq);
+    this.allocatedSeqIds.add(getSeqId(scope, seq));
     return seq;
+  }
+
+  /** Whether `allocateSeq` has returned `seq`, possibly for a capture that has no record yet. */
+  hasAllocatedSeq(scope: SeqScope, seq: number): boolean {
+    return this.allocatedSeqIds.has(getSeqId(scope, seq));
   }
 
   /** Ensures that later allocations under `seqKey` are greater than `seq`. */

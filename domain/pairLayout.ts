@@ -17,7 +17,7 @@ const MIN_COLUMN_AREA_GAIN = 1.25;
 /** A slider that is at least this wide takes the full width, since a slight crop looks better than thin margins. */
 const MIN_FULL_WIDTH_FRACTION = 0.94;
 
-export function getAspectRatio(size: PixelSize | undefined): number {
+function getAspectRatio(size: PixelSize | undefined): number {
   return size && size.width > 0 && size.height > 0 ? size.width / size.height : DEFAULT_ASPECT_RATIO;
 }
 

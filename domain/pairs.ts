@@ -34,6 +34,15 @@ export function findLatestPair(pairs: readonly ComparePair[], captureId: string)
   return pairs.filter(({ beforeId, afterId }) => beforeId === captureId || afterId === captureId).at(-1);
 }
 
+/** Returns the pairs whose two photos are both in `captures`. */
+export function listContainedPairs(
+  pairs: readonly ComparePair[],
+  captures: readonly Capture[],
+): ComparePair[] {
+  const ids = new Set(captures.map(({ id }) => id));
+  return pairs.filter(({ beforeId, afterId }) => ids.has(beforeId) && ids.has(afterId));
+}
+
 function getTagRank({ tag }: Capture): number {
   if (tag === null) return 0;
   return tag === "before" ? -1 : 1;
@@ -46,7 +55,8 @@ export function orderPhotos(first: Capture, second: Capture): PairPhotos {
   return isInOrder ? { before: first, after: second } : { before: second, after: first };
 }
 
-function listAvailablePhotos(captures: readonly Capture[]): Capture[] {
+/** Omits the photos whose file is known to be missing. */
+export function listAvailablePhotos(captures: readonly Capture[]): Capture[] {
   return captures.filter(({ kind, lastVerify }) => kind === "photo" && lastVerify !== "missing");
 }
 

@@ -1,6 +1,6 @@
 import type { Capture } from "../types/records";
 import type { PhotoVariant, ShareOptions } from "../types/sharing";
-import { createUniqueFileName, getExtension } from "./fileNames";
+import { getBaseName, resolveFileNameClash } from "./fileNames";
 import { formatCount } from "./text";
 
 /** A generous size for a JPEG of a detailed scene at the stamped copy's quality. */
@@ -8,10 +8,6 @@ const STAMPED_BYTES_PER_PIXEL = 0.5;
 
 export function isSentStamped(capture: Capture, photoVariant: PhotoVariant): boolean {
   return capture.kind === "photo" && photoVariant === "stamped";
-}
-
-function getBaseName(fileName: string): string {
-  return fileName.slice(0, fileName.lastIndexOf("."));
 }
 
 /**
@@ -25,10 +21,8 @@ export function createStagedFileName(
 ): string {
   const toStagedName = (fileName: string): string =>
     isSentStamped(capture, photoVariant) ? `${getBaseName(fileName)}_stamped.jpg` : fileName;
-  const uniqueName = createUniqueFileName(
-    getBaseName(capture.fileName),
-    getExtension(capture.fileName),
-    (fileName) => takenNames.has(toStagedName(fileName).toLowerCase()),
+  const uniqueName = resolveFileNameClash(capture.fileName, (fileName) =>
+    takenNames.has(toStagedName(fileName).toLowerCase()),
   );
   return toStagedName(uniqueName);
 }

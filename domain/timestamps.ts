@@ -58,6 +58,11 @@ export function formatDay(day: string, pattern: string): string {
   return format(parseISO(day), pattern);
 }
 
+/** "20270108" */
+export function formatCompactDay(day: string): string {
+  return day.replace(/-/g, "");
+}
+
 export function getTimeParts(timestamp: string, { uses24HourClock }: TimeFormat): TimeParts {
   const [hourText = "", minuteText = ""] = getTimeOfDay(timestamp).split(":");
   if (uses24HourClock) return { time: `${hourText}:${minuteText}`, period: null };

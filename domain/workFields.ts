@@ -28,7 +28,7 @@ export function toLabeledValues(entries: readonly FieldEntry[]): LabeledValues {
   };
 }
 
-export function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
+function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
   return workFields.map(({ key, label, defaultValue }) => ({ key, label, value: defaultValue ?? "" }));
 }
 

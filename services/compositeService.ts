@@ -8,7 +8,7 @@ import { renderComposite } from "./compositeDrawing";
 import { assertFreeSpace } from "./freeSpace";
 import { getOriginalUri } from "./mediaPaths";
 import { decodeImage, runWithSkia } from "./skiaService";
-import { attempt } from "./tasks";
+import { tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 const RESIZED_MAX_SIDE_PX = 2048;
@@ -63,7 +63,7 @@ export async function writeComposite(
     return { uri, fileName: content.fileName, mimeType: "image/jpeg", sizeBytes: bytes.byteLength, ...size };
   } finally {
     for (const unusedUri of isWritten ? Object.values(resizedUris) : [directoryUri]) {
-      await attempt(fileStore.remove(unusedUri));
+      await tryOperation(fileStore.remove(unusedUri));
     }
   }
 }

@@ -4,6 +4,7 @@ import {
   getCompanionUri,
   getOriginalUri,
   getThumbnailUri,
+  PARTIAL_SIDECAR_EXTENSION,
   SIDECAR_EXTENSION,
 } from "./mediaPaths";
 
@@ -18,8 +19,10 @@ export async function writeDeletionMark(device: DeviceServices, captureId: strin
   const { fileStore } = device;
   const sidecarUri = getCompanionUri(device, captureId, SIDECAR_EXTENSION);
   const markUri = getCompanionUri(device, captureId, DELETION_MARK_EXTENSION);
-  const hasSidecar = (await fileStore.getInfo(sidecarUri)) !== null;
-  await (hasSidecar ? fileStore.move(sidecarUri, markUri) : fileStore.write(markUri, ""));
+  if ((await fileStore.getInfo(sidecarUri)) !== null) return fileStore.move(sidecarUri, markUri);
+  // A failed write may have left part of the sidecar, with the capture's location and note.
+  await fileStore.remove(getCompanionUri(device, captureId, PARTIAL_SIDECAR_EXTENSION));
+  await fileStore.write(markUri, "");
 }
 
 export async function removeCaptureFiles(

@@ -1,10 +1,10 @@
-import { parsePartCount } from "../domain/archive/parts";
-import { createUniqueFileName, getExtension } from "../domain/fileNames";
+import { parsePart } from "../domain/archive/parts";
+import { resolveFileNameClash } from "../domain/fileNames";
 import type { DeviceServices, PickedDirectory } from "../types/device";
 import type { ExportFile } from "../types/export";
 import type { ExportJob, ExportType } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
-import { attempt, runForEach } from "./tasks";
+import { runForEach, tryOperation } from "./tasks";
 
 const EXPORTS_DIRECTORY = "exports/";
 
@@ -36,12 +36,13 @@ export function getJobDirectoryUri({ fileStore }: DeviceServices, jobId: string)
 export async function listJobFiles(device: DeviceServices, job: ExportJob): Promise<ExportFile[]> {
   const directoryUri = getJobDirectoryUri(device, job.id);
   const files: ExportFile[] = [];
-  for (const fileName of (await device.fileStore.listDirectory(directoryUri)).sort()) {
+  const fileNames = await device.fileStore.listDirectory(directoryUri);
+  for (const fileName of fileNames.sort((a, b) => parsePart(a).partNumber - parsePart(b).partNumber)) {
     const uri = directoryUri + fileName;
     const info = await device.fileStore.getInfo(uri);
     if (info) files.push({ uri, fileName, mimeType: EXPORT_MIME_TYPES[job.type], sizeBytes: info.sizeBytes });
   }
-  return files.every(({ fileName }) => parsePartCount(fileName) === files.length) ? files : [];
+  return files.every(({ fileName }) => parsePart(fileName).partCount === files.length) ? files : [];
 }
 
 /** The directory takes a file under its own name. Renaming it for the copy needs no space, unlike staging it. */
@@ -71,10 +72,9 @@ export async function saveToDirectory(
   const takenNames = new Set((await directory.listNames()).map((name) => name.toLowerCase()));
   const result: DirectorySaveResult = { savedNames: [], failedFiles: [] };
   await runForEach(device.clock, files, taskOptions, async (file) => {
-    const extension = getExtension(file.fileName);
-    const baseName = file.fileName.slice(0, -`.${extension}`.length);
-    const fileName = createUniqueFileName(baseName, extension, (name) => takenNames.has(name.toLowerCase()));
-    if (await attempt(copyUnderName(device, directory, file, fileName))) result.savedNames.push(fileName);
+    const fileName = resolveFileNameClash(file.fileName, (name) => takenNames.has(name.toLowerCase()));
+    if (await tryOperation(copyUnderName(device, directory, file, fileName)))
+      result.savedNames.push(fileName);
     else result.failedFiles.push(file);
   });
   return result;

@@ -12,7 +12,7 @@ import {
 } from "./mediaPaths";
 import { getClaimingCaptureId, inspectOriginal, moveToMediaDirectory } from "./originalService";
 import { readSidecar, type Sidecar, writeSidecar } from "./sidecarService";
-import { attempt } from "./tasks";
+import { tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 export interface MediaInventory {
@@ -22,6 +22,7 @@ export interface MediaInventory {
 }
 
 const DECODE_PROBE_SIDE_PX = 64;
+const DECODE_PROBE_QUALITY = 0.5;
 
 export async function listMediaFiles(device: DeviceServices): Promise<MediaInventory> {
   const inventory: MediaInventory = {
@@ -45,17 +46,25 @@ export async function listCameraFiles({ fileStore, camera }: DeviceServices): Pr
   return names.filter((name) => getMediaType(name) !== null).map((name) => camera.outputDirectory + name);
 }
 
-/** Moves a file that an earlier launch left in the camera's cache to the media directory, if it decodes. */
-export async function adoptCameraFile(device: DeviceServices, uri: string): Promise<void> {
-  if (getMediaType(uri)?.kind === "video") await device.videoPlayer.readMetadata(uri);
-  else
-    await device.imageTools.resize(
-      uri,
-      `${createTemporaryDirectoryUri(device)}probe.jpg`,
-      DECODE_PROBE_SIDE_PX,
-      0.5,
-    );
-  await moveToMediaDirectory(device, uri, getClaimingCaptureId(uri) ?? device.idGenerator.createId());
+/** Resolves with the IDs of the captures whose move from the camera's cache has begun and not ended. */
+export async function listClaimingCaptureIds(device: DeviceServices): Promise<Set<string | null>> {
+  return new Set((await listCameraFiles(device)).map(getClaimingCaptureId));
+}
+
+function probeDecoding(device: DeviceServices, uri: string): Promise<unknown> {
+  if (getMediaType(uri)?.kind === "video") return device.videoPlayer.readMetadata(uri);
+  const probeUri = `${createTemporaryDirectoryUri(device)}probe.jpg`;
+  return device.imageTools.resize(uri, probeUri, DECODE_PROBE_SIDE_PX, DECODE_PROBE_QUALITY);
+}
+
+/**
+ * Moves a file that an earlier launch left in the camera's cache to the media directory. A claimed file is
+ * complete; any other may be truncated, and stays unless it decodes.
+ */
+export async function recoverCameraFile(device: DeviceServices, uri: string): Promise<void> {
+  const captureId = getClaimingCaptureId(uri);
+  if (captureId === null) await probeDecoding(device, uri);
+  await moveToMediaDirectory(device, uri, captureId ?? device.idGenerator.createId());
 }
 
 async function estimateDraft(device: DeviceServices, id: string, fileUri: string): Promise<CaptureDraft> {
@@ -86,6 +95,6 @@ export async function recoverSidecar(device: DeviceServices, id: string, fileUri
   const draft = await estimateDraft(device, id, fileUri);
   const original = await inspectOriginal(device, fileUri);
   const sidecar = { capture: { ...draft, ...original, recovered: true }, projectName: null, seq: null };
-  await attempt(writeSidecar(device, sidecar));
+  await tryOperation(writeSidecar(device, sidecar));
   return sidecar;
 }

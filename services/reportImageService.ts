@@ -6,7 +6,7 @@ import type { Capture } from "../types/records";
 import type { ReportImage } from "../types/report";
 import { getOriginalUri } from "./mediaPaths";
 import { renderStampedJpeg } from "./stampService";
-import { attempt } from "./tasks";
+import { tryOperation } from "./tasks";
 
 /** High, because the downsized copy is encoded a second time with its stamp. */
 const RESIZE_QUALITY = 0.92;
@@ -57,7 +57,7 @@ export async function createReportImage(
   const originalUri = getOriginalUri(device, capture);
   const frameUri = `${workDirectoryUri}frame.jpg`;
   const isVideo = capture.kind === "video";
-  if (isVideo && !(await attempt(device.videoPlayer.extractFrame(originalUri, frameUri)))) return null;
+  if (isVideo && !(await tryOperation(device.videoPlayer.extractFrame(originalUri, frameUri)))) return null;
 
   const sourceUri = isVideo ? frameUri : originalUri;
   const encoded = await encodeWithinLimit(device, sourceUri, getImageSidePx(maxBytes), request);

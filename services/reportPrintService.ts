@@ -5,7 +5,7 @@ import { layOutReport, renderReportHtml } from "../domain/report/reportHtml";
 import type { DeviceServices, Printer } from "../types/device";
 import type { Report, ReportFonts } from "../types/report";
 import { assertNotAborted, rejectOnAbort } from "./abortSignals";
-import { attempt } from "./tasks";
+import { tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 /** Concurrent jobs hang the printer, and a cancelled job runs on until it ends or the printer times out. */
@@ -50,10 +50,10 @@ export async function printReport(
       await fileStore.move(printedUri, destinationUri);
       assertNotAborted(signal);
     } catch (error) {
-      await attempt(fileStore.remove(destinationUri));
+      await tryOperation(fileStore.remove(destinationUri));
       throw error;
     } finally {
-      await attempt(fileStore.remove(directoryUri));
+      await tryOperation(fileStore.remove(directoryUri));
     }
   });
   await rejectOnAbort(printing, signal);

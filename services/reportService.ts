@@ -1,7 +1,8 @@
 import { applyVerification } from "../domain/integrity";
+import { listContainedPairs } from "../domain/pairs";
 import { NO_PROJECT_LABEL } from "../domain/projects";
 import { COVER_SHARE_COUNT, ImageBudget } from "../domain/report/imageBudget";
-import { chooseCoverCapture, listReportPairs, sortForReport } from "../domain/report/selection";
+import { chooseCoverCapture, sortForReport } from "../domain/report/selection";
 import { getStampContent, type StampNames } from "../domain/stamp";
 import { createTimestamp, type TimeFormat } from "../domain/timestamps";
 import type { DeviceServices } from "../types/device";
@@ -11,7 +12,7 @@ import type { TaskOptions } from "../types/tasks";
 import { assertNotAborted } from "./abortSignals";
 import { verifyCapture } from "./integrityService";
 import { createReportImage } from "./reportImageService";
-import { attempt, runForEach } from "./tasks";
+import { runForEach, tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 interface ReportSource {
@@ -99,7 +100,7 @@ export async function prepareReport(
   taskOptions: TaskOptions,
 ): Promise<Report> {
   const { captures, options, timeFormat } = source;
-  const pairs = options.hasPairs ? listReportPairs(source.pairs, captures) : [];
+  const pairs = options.hasPairs ? listContainedPairs(source.pairs, captures) : [];
   const shareCount = captures.length + 2 * pairs.length + (options.hasCover ? COVER_SHARE_COUNT : 0);
   const context = {
     budget: new ImageBudget(shareCount),
@@ -124,6 +125,6 @@ export async function prepareReport(
       pairs: resolvePairs(pairs, entries),
     };
   } finally {
-    await attempt(device.fileStore.remove(context.workDirectoryUri));
+    await tryOperation(device.fileStore.remove(context.workDirectoryUri));
   }
 }

@@ -8,7 +8,7 @@ import { assertFreeSpace } from "./freeSpace";
 import { getOriginalUri } from "./mediaPaths";
 import { ImageDecodeError } from "./skiaService";
 import { renderStampedJpeg } from "./stampService";
-import { attempt, runForEach } from "./tasks";
+import { runForEach, tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 const STAMPED_COPY_QUALITY = 0.9;
@@ -60,12 +60,12 @@ export async function stageFiles(
     } catch (error) {
       const reason = error instanceof ImageDecodeError ? "decodeFailed" : "copyFailed";
       skippedFiles.push({ fileName: capture.fileName, reason });
-      await attempt(fileStore.remove(uri));
+      await tryOperation(fileStore.remove(uri));
     }
   });
 
   if (!taskOptions.signal?.aborted) return { stagedFiles, skippedFiles };
-  await attempt(fileStore.remove(directoryUri));
+  await tryOperation(fileStore.remove(directoryUri));
   return { stagedFiles: [], skippedFiles };
 }
 
@@ -77,7 +77,7 @@ export async function saveToMediaLibrary(
 ): Promise<SaveResult> {
   const result: SaveResult = { savedFiles: [], failedFiles: [] };
   await runForEach(device.clock, files, taskOptions, async (file) => {
-    const isSaved = await attempt(device.mediaLibrary.save(file.uri));
+    const isSaved = await tryOperation(device.mediaLibrary.save(file.uri));
     (isSaved ? result.savedFiles : result.failedFiles).push(file);
   });
   return result;

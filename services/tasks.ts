@@ -28,8 +28,8 @@ export async function runForEach<Item>(
   }
 }
 
-/** Resolves with whether `operation` succeeded. For steps that a later launch repeats if they fail. */
-export function attempt(operation: Promise<unknown>): Promise<boolean> {
+/** Resolves with whether `operation` succeeded. Never rejects. */
+export function tryOperation(operation: Promise<unknown>): Promise<boolean> {
   return operation.then(
     () => true,
     () => false,

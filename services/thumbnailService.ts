@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import type { DeviceServices } from "../types/device";
 import type { Capture } from "../types/records";
 import { getOriginalUri, getThumbnailUri } from "./mediaPaths";
-import { attempt } from "./tasks";
+import { tryOperation } from "./tasks";
 import { createTemporaryDirectoryUri } from "./temporaryFileService";
 
 const MAX_SIDE_PX = 480;
@@ -40,7 +40,7 @@ async function buildThumbnail(device: DeviceServices, source: ThumbnailSource): 
     );
     await fileStore.move(resizedUri, thumbnailUri);
   } finally {
-    await attempt(fileStore.remove(directoryUri));
+    await tryOperation(fileStore.remove(directoryUri));
   }
   if ((await fileStore.getInfo(originalUri)) !== null) return "ready";
   // The capture was deleted during the build, and its picture must not outlive it.

@@ -16,6 +16,22 @@ export function selectExpandedName(state: RootState, capture: CaptureDraft, seq:
   });
 }
 
+/** Reserves and returns the first free name for the capture's details. */
+export function allocateCaptureName(
+  state: RootState,
+  nameIndex: NameIndex,
+  capture: CaptureDraft & OriginalFile,
+  seq: number,
+): string {
+  return nameIndex.allocateFileName(selectExpandedName(state, capture, seq), getExtension(capture.fileUri));
+}
+
+/** Returns the name for the details of `capture`, which replaces its current name in the index. */
+export function regenerateFileName(state: RootState, nameIndex: NameIndex, capture: Capture): string {
+  nameIndex.releaseFileName(capture.fileName);
+  return allocateCaptureName(state, nameIndex, capture, capture.seq);
+}
+
 /** Allocates a file name and returns the capture's first record. */
 export function createCaptureRecord(
   state: RootState,
@@ -26,10 +42,7 @@ export function createCaptureRecord(
   return {
     ...capture,
     seq,
-    fileName: nameIndex.allocateFileName(
-      selectExpandedName(state, capture, seq),
-      getExtension(capture.fileUri),
-    ),
+    fileName: allocateCaptureName(state, nameIndex, capture, seq),
     lastVerify: null,
     lastVerifiedAt: null,
     mismatchSha256: null,

@@ -3,7 +3,7 @@ import { createTimestamp, getDay } from "../domain/timestamps";
 import { mergeStartingValues } from "../domain/workFields";
 import { inspectOriginal, moveToMediaDirectory } from "../services/originalService";
 import { writeSidecar } from "../services/sidecarService";
-import { attempt } from "../services/tasks";
+import { tryOperation } from "../services/tasks";
 import type {
   Capture,
   CaptureDraft,
@@ -89,7 +89,7 @@ export function saveCapture(draft: CaptureDraft, cameraFileUri: string): AppThun
       const capture = { ...draft, ...(await inspectOriginal(device, fileUri)) };
       const seq = selectLoadStatus(getState()) === "ready" ? await pendingSeq : null;
       const { projectName } = selectCaptureNames(getState(), draft);
-      const hasSidecar = await attempt(writeSidecar(device, { capture, projectName, seq }));
+      const hasSidecar = await tryOperation(writeSidecar(device, { capture, projectName, seq }));
       const record = dispatch(addRecord(capture, await pendingSeq));
       // The capture counts as saved once its hash is on disk, in the sidecar or in the record.
       if (!hasSidecar && !(await dispatch(flushChanges()))) {

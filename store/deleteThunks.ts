@@ -4,7 +4,7 @@ import {
   removeDeletionMark,
   writeDeletionMark,
 } from "../services/deletionService";
-import { attempt, runForEach } from "../services/tasks";
+import { runForEach, tryOperation } from "../services/tasks";
 import type { TaskOptions } from "../types/tasks";
 import { capturesRemoved, selectCapturesByIds } from "./capturesSlice";
 import { flushChanges } from "./persistence";
@@ -31,7 +31,7 @@ function removeRecordsAndMarks(ids: string[], idsWithoutFiles: readonly string[]
 
     if (!(await dispatch(flushChanges()))) return;
     await runForEach(device.clock, idsWithoutFiles, {}, async (id) => {
-      await attempt(removeDeletionMark(device, id));
+      await tryOperation(removeDeletionMark(device, id));
     });
   };
 }
@@ -45,9 +45,10 @@ export function deleteCaptures(
     const outcome: DeleteOutcome = { deletedIds: [], failedIds: [] };
     const idsWithoutFiles: string[] = [];
     await runForEach(device.clock, selectCapturesByIds(getState(), ids), options, async (capture) => {
-      const isMarked = await attempt(writeDeletionMark(device, capture.id));
+      const isMarked = await tryOperation(writeDeletionMark(device, capture.id));
       (isMarked ? outcome.deletedIds : outcome.failedIds).push(capture.id);
-      if (isMarked && (await attempt(removeCaptureFiles(device, capture)))) idsWithoutFiles.push(capture.id);
+      if (isMarked && (await tryOperation(removeCaptureFiles(device, capture))))
+        idsWithoutFiles.push(capture.id);
     });
     await dispatch(removeRecordsAndMarks(outcome.deletedIds, idsWithoutFiles));
     return outcome;
@@ -59,7 +60,7 @@ export function completeMarkedDeletes(targets: readonly DeletionTarget[]): AppTh
   return async (dispatch, _getState, { device }) => {
     const idsWithoutFiles: string[] = [];
     await runForEach(device.clock, targets, {}, async (target) => {
-      if (await attempt(removeCaptureFiles(device, target))) idsWithoutFiles.push(target.id);
+      if (await tryOperation(removeCaptureFiles(device, target))) idsWithoutFiles.push(target.id);
     });
     const ids = targets.map(({ id }) => id);
     await dispatch(removeRecordsAndMarks(ids, idsWithoutFiles));

@@ -1,15 +1,13 @@
 import { shallowEqual } from "react-redux";
 
-import { getExtension } from "../domain/fileNames";
-import type { NameIndex } from "../domain/nameIndex";
 import { sortNewestFirst } from "../domain/captureOrder";
 import { trimToNull } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
 import { type FieldEntry, listFieldEntries, toLabeledValues } from "../domain/workFields";
 import type { Capture, CaptureTag } from "../types/records";
-import { selectExpandedName } from "./captureNaming";
-import { capturesUpdated, selectCaptureById, selectCapturesByIds } from "./capturesSlice";
-import { pairSaved } from "./pairsSlice";
+import { regenerateFileName, selectExpandedName } from "./captureNaming";
+import { capturesUpdated, selectCapturesByIds } from "./capturesSlice";
+import { syncPairProjects } from "./pairThunks";
 import { selectPresetById } from "./presetsSlice";
 import { seqsRetired } from "./retiredSeqsSlice";
 import type { AppThunk, RootState } from "./types";
@@ -61,26 +59,6 @@ function hasSameDetails(a: Capture, b: Capture): boolean {
   );
 }
 
-function regenerateFileName(state: RootState, nameIndex: NameIndex, capture: Capture): string {
-  nameIndex.releaseFileName(capture.fileName);
-  return nameIndex.allocateFileName(
-    selectExpandedName(state, capture, capture.seq),
-    getExtension(capture.fileUri),
-  );
-}
-
-/** Gives each pair the project of its After capture. */
-export function syncPairProjects(): AppThunk {
-  return (dispatch, getState) => {
-    for (const pair of getState().pairs) {
-      const afterCapture = selectCaptureById(getState(), pair.afterId);
-      if (afterCapture && afterCapture.projectId !== pair.projectId) {
-        dispatch(pairSaved({ ...pair, projectId: afterCapture.projectId }));
-      }
-    }
-  };
-}
-
 /** Changes details, and with them `seq` and `fileName`. The original and its hash are never touched. */
 export function editCaptures(ids: readonly string[], edit: CaptureEdit): AppThunk {
   return (dispatch, getState, { device, nameIndex }) => {
@@ -108,27 +86,5 @@ export function editCaptures(ids: readonly string[], edit: CaptureEdit): AppThun
       dispatch(seqsRetired(movedCaptures));
       dispatch(syncPairProjects());
     }
-  };
-}
-
-/**
- * Regenerates the file names that a renamed project or preset has changed since `previousState`. This is not
- * an edit of the captures' details, so `detailsEditedAt` stays.
- */
-export function refreshFileNames(ids: readonly string[], previousState: RootState): AppThunk {
-  return (dispatch, getState, { nameIndex }) => {
-    const state = getState();
-    const renamedCaptures = selectCapturesByIds(state, ids)
-      .filter(
-        (capture) =>
-          selectExpandedName(state, capture, capture.seq) !==
-          selectExpandedName(previousState, capture, capture.seq),
-      )
-      .map((capture) => ({
-        ...capture,
-        fileName: regenerateFileName(state, nameIndex, capture),
-        revision: capture.revision + 1,
-      }));
-    if (renamedCaptures.length > 0) dispatch(capturesUpdated(renamedCaptures));
   };
 }

@@ -4,28 +4,17 @@ import { createTimestamp } from "../domain/timestamps";
 import { assertNotAborted } from "../services/abortSignals";
 import { getExportsDirectoryUri, getJobDirectoryPath, getJobDirectoryUri } from "../services/exportFiles";
 import { assertFreeSpace } from "../services/freeSpace";
-import { attempt } from "../services/tasks";
+import { tryOperation } from "../services/tasks";
 import type { ExportOutput, ExportRequest } from "../types/export";
 import type { TaskOptions } from "../types/tasks";
 import { buildArchive, planArchive } from "./archiveThunks";
-import {
-  exportJobAdded,
-  exportJobRemoved,
-  exportJobsPruned,
-  exportJobUpdated,
-  selectExportJobs,
-} from "./exportJobsSlice";
-import { flushChanges } from "./persistence";
+import { exportJobAdded, exportJobRemoved, exportJobUpdated, selectExportJobs } from "./exportJobsSlice";
 import { buildReport } from "./reportThunks";
 import type { AppThunk } from "./types";
 
-/** Resolves with the job's ID. */
-function queueJob({ type, projectId, captureIds }: ExportRequest): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { device }) => {
-    // The repository writes additions before removals, which together could pass the size limit of a value.
-    dispatch(exportJobsPruned(captureIds.length));
-    await dispatch(flushChanges());
-
+/** Returns the job's ID. */
+function queueJob({ type, projectId, captureIds }: ExportRequest): AppThunk<string> {
+  return (dispatch, _getState, { device }) => {
     const id = device.idGenerator.createId();
     dispatch(
       exportJobAdded({
@@ -77,7 +66,7 @@ function abandonJob(
   error: string | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
-    await attempt(device.fileStore.remove(getJobDirectoryUri(device, id)));
+    await tryOperation(device.fileStore.remove(getJobDirectoryUri(device, id)));
     dispatch(exportJobUpdated({ id, status, error }));
   };
 }
@@ -91,7 +80,7 @@ export function runExport(
   taskOptions: TaskOptions = {},
 ): AppThunk<Promise<ExportOutput>> {
   return async (dispatch) => {
-    const id = await dispatch(queueJob(request));
+    const id = dispatch(queueJob(request));
     try {
       const output = await dispatch(buildOutput(id, request, taskOptions));
       assertNotAborted(taskOptions.signal);

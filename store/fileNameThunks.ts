@@ -1,8 +1,11 @@
 import { createUniqueFileName } from "../domain/fileNames";
 import { expandTemplate } from "../domain/fileNameTemplate";
-import { listDefaultEntries, toLabeledValues, type FieldEntry } from "../domain/workFields";
+import { mergeStartingValues, toLabeledValues, type FieldEntry } from "../domain/workFields";
+import type { Capture } from "../types/records";
+import { allocateCaptureName, regenerateFileName, selectExpandedName } from "./captureNaming";
+import { capturesUpdated, selectCapturesByIds } from "./capturesSlice";
 import { selectProjectById } from "./projectsSlice";
-import type { AppThunk } from "./types";
+import type { AppThunk, RootState } from "./types";
 
 export interface FileNameInput {
   template: string;
@@ -18,10 +21,8 @@ export function getNextFileName(
 ): AppThunk<string> {
   return (_dispatch, getState, { nameIndex }) => {
     const project = selectProjectById(getState(), projectId);
-    const { fieldValues } = toLabeledValues([
-      ...listDefaultEntries(project?.workFields ?? []),
-      ...(preset?.entries ?? []),
-    ]);
+    const presetValues = toLabeledValues(preset?.entries ?? []);
+    const { fieldValues } = mergeStartingValues(project?.workFields ?? [], [presetValues]);
     const expandedName = expandTemplate(template.trim(), {
       takenAt,
       projectName: project?.name ?? null,
@@ -30,5 +31,43 @@ export function getNextFileName(
       seq: nameIndex.getNextSeq({ projectId, takenAt }),
     });
     return createUniqueFileName(expandedName, "jpg", (fileName) => nameIndex.hasFileName(fileName));
+  };
+}
+
+/** A new name is not an edit of the capture's details, so `detailsEditedAt` stays. */
+function renameCaptures(captures: readonly Capture[], getFileName: (capture: Capture) => string): AppThunk {
+  return (dispatch) => {
+    const renamedCaptures = captures.map((capture) => ({
+      ...capture,
+      fileName: getFileName(capture),
+      revision: capture.revision + 1,
+    }));
+    if (renamedCaptures.length > 0) dispatch(capturesUpdated(renamedCaptures));
+  };
+}
+
+/** Regenerates the file names that a project's new name has changed since `previousState`. */
+export function refreshFileNames(ids: readonly string[], previousState: RootState): AppThunk {
+  return (dispatch, getState, { nameIndex }) => {
+    const state = getState();
+    const captures = selectCapturesByIds(state, ids).filter(
+      (capture) =>
+        selectExpandedName(state, capture, capture.seq) !==
+        selectExpandedName(previousState, capture, capture.seq),
+    );
+    dispatch(renameCaptures(captures, (capture) => regenerateFileName(state, nameIndex, capture)));
+  };
+}
+
+/**
+ * Gives each capture a free name, and leaves its current name to the other capture that has it. Two records
+ * share a name if the write that took it was stored and the write that released it was not.
+ */
+export function resolveNameClashes(captures: readonly Capture[]): AppThunk {
+  return (dispatch, getState, { nameIndex }) => {
+    const state = getState();
+    dispatch(
+      renameCaptures(captures, (capture) => allocateCaptureName(state, nameIndex, capture, capture.seq)),
+    );
   };
 }

@@ -6,7 +6,7 @@ import { type CompositeFile, writeComposite } from "../services/compositeService
 import type { ComparePair } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
 import { selectCaptureNames } from "./captureSelectors";
-import { selectCapturesByIds } from "./capturesSlice";
+import { selectCaptureById, selectCapturesByIds } from "./capturesSlice";
 import { pairSaved } from "./pairsSlice";
 import { selectTimeFormat } from "./settingsSlice";
 import type { AppThunk } from "./types";
@@ -38,6 +38,18 @@ export function savePair({ beforeId, afterId, title }: PairInput): AppThunk<Comp
     };
     dispatch(pairSaved(pair));
     return pair;
+  };
+}
+
+/** Gives each pair the project of its After capture. */
+export function syncPairProjects(): AppThunk {
+  return (dispatch, getState) => {
+    for (const pair of getState().pairs) {
+      const afterCapture = selectCaptureById(getState(), pair.afterId);
+      if (afterCapture && afterCapture.projectId !== pair.projectId) {
+        dispatch(pairSaved({ ...pair, projectId: afterCapture.projectId }));
+      }
+    }
   };
 }
 

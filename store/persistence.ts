@@ -2,7 +2,7 @@ import type { Middleware, UnknownAction } from "@reduxjs/toolkit";
 
 import type { RecordCollection } from "../services/storage/recordCollection";
 import type { Repository } from "../services/storage/repository";
-import { attempt } from "../services/tasks";
+import { tryOperation } from "../services/tasks";
 import { capturesAdded, capturesRemoved, capturesUpdated } from "./capturesSlice";
 import { capturesLoaded, smallCollectionsLoaded } from "./loadActions";
 import { writeFailed } from "./sessionSlice";
@@ -12,7 +12,7 @@ import type { AppDispatch, AppThunk, RootState } from "./types";
 /** Resolves with whether every change so far is stored. A failure keeps the state; the next change retries. */
 export function flushChanges(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { repository }) => {
-    const isStored = await attempt(repository.flush());
+    const isStored = await tryOperation(repository.flush());
     if (!isStored) dispatch(writeFailed());
     return isStored;
   };

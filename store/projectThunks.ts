@@ -6,7 +6,7 @@ import type { Project } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
 import { editCapturesInBatches } from "./bulkEditThunks";
 import { deleteCaptures } from "./deleteThunks";
-import { refreshFileNames } from "./editThunks";
+import { refreshFileNames } from "./fileNameThunks";
 import { flushChanges } from "./persistence";
 import { selectPresetById } from "./presetsSlice";
 import { selectProjectCaptureIds, selectProjectCaptures } from "./projectSelectors";

@@ -1,16 +1,17 @@
 import {
-  adoptCameraFile,
+  listClaimingCaptureIds,
   listMediaFiles,
   type MediaInventory,
+  recoverCameraFile,
   recoverSidecar,
 } from "../services/recoveryService";
 import { type Sidecar, writeSidecar } from "../services/sidecarService";
-import { attempt, runForEach } from "../services/tasks";
+import { runForEach, tryOperation } from "../services/tasks";
 import { selectCaptureNames } from "./captureSelectors";
 import { selectAllCaptures, selectCaptureById, selectCaptureEntities } from "./capturesSlice";
 import { completeMarkedDeletes } from "./deleteThunks";
-import { syncPairProjects } from "./editThunks";
 import { pairRemoved } from "./pairsSlice";
+import { syncPairProjects } from "./pairThunks";
 import { restoreCaptures, restoreProjects } from "./restoreThunks";
 import type { AppThunk, CapturesState } from "./types";
 
@@ -20,8 +21,14 @@ function recoverOrphans(
   loadedCaptures: CapturesState["entities"],
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, launch }) => {
+    // While the camera's file exists, the file in the media directory may be a partial copy.
+    const claimingIds = await listClaimingCaptureIds(device);
     const orphans = [...inventory.fileUriById].filter(
-      ([id]) => !(id in loadedCaptures) && !launch.captureIds.has(id) && !inventory.deletionMarkIds.has(id),
+      ([id]) =>
+        !(id in loadedCaptures) &&
+        !launch.captureIds.has(id) &&
+        !inventory.deletionMarkIds.has(id) &&
+        !claimingIds.has(id),
     );
     const sidecars: Sidecar[] = [];
     await runForEach(device.clock, orphans, {}, async ([id, fileUri]) => {
@@ -56,7 +63,7 @@ function writeMissingSidecars(
       const capture = selectCaptureById(getState(), id);
       if (!capture) return;
       const { projectName } = selectCaptureNames(getState(), capture);
-      await attempt(writeSidecar(device, { capture, projectName, seq: capture.seq }));
+      await tryOperation(writeSidecar(device, { capture, projectName, seq: capture.seq }));
     });
   };
 }
@@ -67,7 +74,7 @@ export function runRecovery(): AppThunk<Promise<void>> {
     const loadedCaptures = selectCaptureEntities(getState());
     const loadedIds = getState().captures.ids;
 
-    for (const uri of launch.leftoverCameraUris ?? []) await attempt(adoptCameraFile(device, uri));
+    for (const uri of launch.leftoverCameraUris ?? []) await tryOperation(recoverCameraFile(device, uri));
     const inventory = await listMediaFiles(device);
     const deletionTargets = [...inventory.deletionMarkIds].map((id) => ({
       id,

@@ -1,6 +1,7 @@
 import { MAX_REPORT_PHOTO_COUNT } from "../constants/limits";
 import { createUniqueFileName } from "../domain/fileNames";
-import { formatDay, getDay } from "../domain/timestamps";
+import { formatCompactDay, getDay } from "../domain/timestamps";
+import { EXPORT_MIME_TYPES } from "../services/exportFiles";
 import { printReport } from "../services/reportPrintService";
 import { prepareReport } from "../services/reportService";
 import type { ExportOutput } from "../types/export";
@@ -67,13 +68,13 @@ export function buildReport(
     if (includedCaptures.length === 0) return { ...results, files: [], pageCount: null };
 
     const name = selectProjectById(getState(), request.projectId)?.name ?? "Report";
-    const date = formatDay(getDay(report.createdAt), "yyyyMMdd");
-    const fileName = createUniqueFileName(`${name}_${date}`, "pdf", () => false);
+    const date = formatCompactDay(getDay(report.createdAt));
+    const fileName = createUniqueFileName(`${name}_${date}`, "pdf");
     const uri = request.outputDirectoryUri + fileName;
     const pageCount = await printReport(device, report, uri, taskOptions.signal);
     const info = await device.fileStore.getInfo(uri);
     if (info === null) throw new Error(`The printer wrote no file at uri "${uri}"`);
-    const file = { uri, fileName, mimeType: "application/pdf", sizeBytes: info.sizeBytes };
+    const file = { uri, fileName, mimeType: EXPORT_MIME_TYPES.pdf, sizeBytes: info.sizeBytes };
     return { ...results, files: [file], pageCount };
   };
 }

@@ -1,4 +1,4 @@
-import { getSeqKey } from "../domain/nameIndex";
+import { getSeqId, getSeqKey, type NameIndex } from "../domain/nameIndex";
 import { normalizeName } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
 import { readSidecar, type Sidecar } from "../services/sidecarService";
@@ -58,17 +58,19 @@ export function restoreProjects(captures: readonly CaptureDraft[]): AppThunk<Pro
 }
 
 /** Returns, by capture ID, the sidecars' own `seq` values that no other capture has or may have had. */
-function selectReusableSeqs(state: RootState, sidecars: readonly Sidecar[]): Map<string, number> {
-  const takenSeqs = new Set(
-    selectAllCaptures(state).map((capture) => `${getSeqKey(capture)}/${capture.seq}`),
-  );
+function selectReusableSeqs(
+  state: RootState,
+  nameIndex: NameIndex,
+  sidecars: readonly Sidecar[],
+): Map<string, number> {
+  const takenSeqIds = new Set(selectAllCaptures(state).map((capture) => getSeqId(capture, capture.seq)));
   const retiredSeqByKey = new Map(state.retiredSeqs.map(({ id, seq }) => [id, seq]));
   const seqById = new Map<string, number>();
   for (const { capture, seq } of sidecars) {
-    const seqKey = getSeqKey(capture);
-    if (seq === null || seq <= (retiredSeqByKey.get(seqKey) ?? 0) || takenSeqs.has(`${seqKey}/${seq}`))
-      continue;
-    takenSeqs.add(`${seqKey}/${seq}`);
+    if (seq === null || seq <= (retiredSeqByKey.get(getSeqKey(capture)) ?? 0)) continue;
+    const seqId = getSeqId(capture, seq);
+    if (takenSeqIds.has(seqId) || nameIndex.hasAllocatedSeq(capture, seq)) continue;
+    takenSeqIds.add(seqId);
     seqById.set(capture.id, seq);
   }
   return seqById;
@@ -79,7 +81,7 @@ export function restoreCaptures(sidecars: readonly Sidecar[]): AppThunk {
   return (dispatch, getState, { nameIndex }) => {
     if (sidecars.length === 0) return;
     const state = getState();
-    const reusableSeqs = selectReusableSeqs(state, sidecars);
+    const reusableSeqs = selectReusableSeqs(state, nameIndex, sidecars);
     const oldestFirst = sidecars
       .map(({ capture }) => ({ capture, instantMs: Date.parse(capture.takenAt) }))
       .sort((a, b) => a.instantMs - b.instantMs)

@@ -1,9 +1,10 @@
 import { DEFAULT_SETTINGS } from "../constants/defaults";
 import { listCameraFiles } from "../services/recoveryService";
 import { NewerFormatError } from "../services/storage/format";
-import { attempt } from "../services/tasks";
+import { tryOperation } from "../services/tasks";
 import { removeExpiredTemporaryFiles } from "../services/temporaryFileService";
 import { cleanUpExports } from "./exportThunks";
+import { resolveNameClashes } from "./fileNameThunks";
 import { capturesLoaded, smallCollectionsLoaded } from "./loadActions";
 import { flushChanges } from "./persistence";
 import { runRecovery } from "./recoveryThunks";
@@ -33,9 +34,10 @@ function loadCaptures(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository, nameIndex, launch }) => {
     await repository.loadCaptures();
     const captures = repository.captures.listRecords();
-    nameIndex.load(captures, getState().retiredSeqs);
+    const clashingCaptures = nameIndex.load(captures, getState().retiredSeqs);
     if (repository.hasCorruptValues) dispatch(corruptDataFound());
     dispatch(capturesLoaded(captures));
+    dispatch(resolveNameClashes(clashingCaptures));
     launch.resolveLibraryLoaded();
   };
 }
@@ -65,9 +67,9 @@ export function startApp(): AppThunk<Promise<void>> {
     if (launch.isLoading || selectLoadStatus(getState()) === "ready") return;
     if (!(await dispatch(loadStoredData()))) return;
 
-    await attempt(dispatch(cleanUpExports()));
-    await attempt(dispatch(runRecovery()));
+    await tryOperation(dispatch(cleanUpExports()));
+    await tryOperation(dispatch(runRecovery()));
     await dispatch(flushChanges());
-    await attempt(removeExpiredTemporaryFiles(device));
+    await tryOperation(removeExpiredTemporaryFiles(device));
   };
 }

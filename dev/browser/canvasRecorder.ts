@@ -15,7 +15,7 @@ interface RecordingOptions {
   stopSignal: AbortSignal;
 }
 
-/** Adds a quiet tone to `stream` in place of microphone input. */
+/** Adds a quiet tone to `stream` instead of microphone input. */
 function addToneTrack(stream: MediaStream): AudioContext {
   const audioContext = new AudioContext();
   const destination = audioContext.createMediaStreamDestination();

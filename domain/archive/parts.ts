@@ -1,14 +1,13 @@
 import type { ArchivePart, MeasuredCapture } from "../../types/archive";
 import type { Capture } from "../../types/records";
 import { sanitizeBaseName } from "../fileNames";
+import { formatCompactDay } from "../timestamps";
 import { listFieldEntries } from "../workFields";
 
 /** jszip writes no ZIP64 records, so sizes and offsets must stay below 4 GiB. */
 const MAX_PART_BYTES = 3_900_000_000;
-/** The entry count is 16 bits wide, and readers take 65,535 as the ZIP64 marker. */
-const MAX_ENTRY_COUNT = 65_534;
-/** captures.json and captures.csv. */
-const MANIFEST_ENTRY_COUNT = 2;
+/** jszip holds about 6 KB for each entry until its part is written, so this bounds an export's memory. */
+const MAX_PART_CAPTURE_COUNT = 2_000;
 
 /** The projects, presets and CSV header of a part. */
 const PART_OVERHEAD_BYTES = 100_000;
@@ -29,10 +28,7 @@ function estimateMetadataBytes(capture: Capture): number {
 }
 
 function hasCapacity(part: ArchivePart, itemBytes: number): boolean {
-  return (
-    part.estimatedBytes + itemBytes <= MAX_PART_BYTES &&
-    part.items.length + MANIFEST_ENTRY_COUNT < MAX_ENTRY_COUNT
-  );
+  return part.estimatedBytes + itemBytes <= MAX_PART_BYTES && part.items.length < MAX_PART_CAPTURE_COUNT;
 }
 
 /** Divides `items` into consecutive parts that each fit in a ZIP file. */
@@ -64,10 +60,11 @@ export function createPartFileName(
 ): string {
   const prefix = sanitizeBaseName(projectName ?? "Captures").slice(0, MAX_PROJECT_NAME_PREFIX_LENGTH);
   const suffix = partCount > 1 ? `_part${partNumber}-of-${partCount}` : "";
-  return `${prefix}_${day.replace(/-/g, "")}${suffix}.zip`;
+  return `${prefix}_${formatCompactDay(day)}${suffix}.zip`;
 }
 
-/** Returns the number of files in the export that `fileName` belongs to. */
-export function parsePartCount(fileName: string): number {
-  return Number(/_part\d+-of-(\d+)(_\d+)?\.zip$/.exec(fileName)?.[1] ?? 1);
+/** Reads a name from `createPartFileName`, which may have a clash suffix. Any other name is part 1 of 1. */
+export function parsePart(fileName: string): { partNumber: number; partCount: number } {
+  const [, partNumber = 1, partCount = 1] = /_part(\d+)-of-(\d+)(?:_\d+)?\.zip$/.exec(fileName) ?? [];
+  return { partNumber: Number(partNumber), partCount: Number(partCount) };
 }

@@ -1,6 +1,7 @@
 import type { ArchiveContext } from "../../types/archive";
 import type { Capture } from "../../types/records";
 import { RECOVERED_LABEL } from "../integrity";
+import { listContainedPairs } from "../pairs";
 
 /** A capture as both manifests describe it. */
 export interface ArchiveRecord extends Omit<Capture, "fileUri" | "revision"> {
@@ -34,7 +35,6 @@ export function filterRelatedRecords(
   { projects, presets, pairs }: Pick<ArchiveContext, "projects" | "presets" | "pairs">,
   captures: readonly Capture[],
 ): Pick<ArchiveContext, "projects" | "presets" | "pairs"> {
-  const captureIds = new Set(captures.map(({ id }) => id));
   const projectIds = new Set(captures.map(({ projectId }) => projectId));
   const presetIds = new Set(captures.map(({ presetId }) => presetId));
   return {
@@ -42,7 +42,7 @@ export function filterRelatedRecords(
     presets: presets.filter(
       ({ id, projectId }) => presetIds.has(id) || (projectId !== null && projectIds.has(projectId)),
     ),
-    pairs: pairs.filter(({ beforeId, afterId }) => captureIds.has(beforeId) && captureIds.has(afterId)),
+    pairs: listContainedPairs(pairs, captures),
   };
 }
 

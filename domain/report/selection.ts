@@ -1,5 +1,6 @@
 import type { Capture, ComparePair } from "../../types/records";
 import { sortNewestFirst } from "../captureOrder";
+import { listAvailablePhotos } from "../pairs";
 import { getDay } from "../timestamps";
 
 /** Orders by day, then by instant, oldest first. The two orders differ after a change of time zone. */
@@ -9,16 +10,12 @@ export function sortForReport(captures: readonly Capture[]): Capture[] {
     .sort((a, b) => getDay(a.takenAt).localeCompare(getDay(b.takenAt)));
 }
 
-export function listCoverCandidates(captures: readonly Capture[]): Capture[] {
-  return captures.filter(({ kind, lastVerify }) => kind === "photo" && lastVerify !== "missing");
-}
-
 /** Returns the photo with `coverCaptureId`, or else the newest After photo, or else the newest photo. */
 export function chooseCoverCapture(
   captures: readonly Capture[],
   coverCaptureId: string | null,
 ): Capture | null {
-  const photos = listCoverCandidates(captures);
+  const photos = listAvailablePhotos(captures);
   const chosenPhoto = photos.find(({ id }) => id === coverCaptureId);
   if (chosenPhoto) return chosenPhoto;
   const afterPhotos = photos.filter(({ tag }) => tag === "after");
@@ -27,12 +24,6 @@ export function chooseCoverCapture(
     (newest, photo) => (newest === null || photo.takenAt > newest.takenAt ? photo : newest),
     null,
   );
-}
-
-/** Returns the pairs whose two photos are both in `captures`. */
-export function listReportPairs(pairs: readonly ComparePair[], captures: readonly Capture[]): ComparePair[] {
-  const ids = new Set(captures.map(({ id }) => id));
-  return pairs.filter(({ beforeId, afterId }) => ids.has(beforeId) && ids.has(afterId));
 }
 
 /** Returns the photos that are tagged Before or After and belong to none of `pairs`. */

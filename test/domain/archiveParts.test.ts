@@ -1,4 +1,4 @@
-import { createPartFileName, parsePartCount, planParts } from "../../domain/archive/parts";
+import { createPartFileName, parsePart, planParts } from "../../domain/archive/parts";
 import { buildCapture } from "../support/builders";
 
 const MAX_PART_BYTES = 3_900_000_000;
@@ -21,10 +21,10 @@ test.each([
 });
 
 test.each([
-  [65_531, [65_531]],
-  [65_532, [65_532]],
-  [65_533, [65_532, 1]],
-])("%i files and the two manifests stay below 65,535 entries a part", (fileCount, expectedCounts) => {
+  [1999, [1999]],
+  [2000, [2000]],
+  [2001, [2000, 1]],
+])("%i small files are divided into parts of %j", (fileCount, expectedCounts) => {
   const parts = planSizes(Array(fileCount).fill(1));
 
   expect(parts.map(({ items }) => items.length)).toEqual(expectedCounts);
@@ -52,5 +52,5 @@ test("the longest project name leaves the part number within 100 characters", ()
   const fileName = createPartFileName("x".repeat(80), "2027-01-08", 11, 12);
 
   expect(fileName.length - ".zip".length).toBeLessThanOrEqual(100);
-  expect(parsePartCount(fileName)).toBe(12);
+  expect(parsePart(fileName)).toEqual({ partNumber: 11, partCount: 12 });
 });

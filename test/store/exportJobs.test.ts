@@ -136,6 +136,17 @@ test("an archive that lost a part has no files to share", async () => {
   expect(await listJobFiles(device, job)).toEqual([]);
 });
 
+test("the files of an archive of ten parts are in the order of their numbers", async () => {
+  const { device } = await setUpExportProject(0);
+  const job = buildJob({});
+  const fileNames = Array.from({ length: 10 }, (_, index) => `Deck_20270108_part${index + 1}-of-10.zip`);
+  for (const fileName of [...fileNames].reverse()) {
+    device.fileStore.putFile(getJobDirectoryUri(device, job.id) + fileName, "PK");
+  }
+
+  expect((await listJobFiles(device, job)).map(({ fileName }) => fileName)).toEqual(fileNames);
+});
+
 test("saving adds a suffix to a name in use, ignoring case, and keeps the export's own name", async () => {
   const { device, exportZip } = await setUpExportProject(1);
   const { files } = await exportZip();

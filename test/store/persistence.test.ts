@@ -5,7 +5,7 @@ import { projectSaved, selectProjects } from "../../store/projectsSlice";
 import { selectHasCorruptData, selectLoadStatus, selectWriteFailureCount } from "../../store/sessionSlice";
 import { settingsChanged } from "../../store/settingsSlice";
 import { startApp } from "../../store/startupThunks";
-import { buildCapture, buildProject } from "../support/builders";
+import { buildCapture, buildProject, buildWorkField } from "../support/builders";
 import { flushPromises } from "../support/flushPromises";
 import { createTestDevice } from "../support/testDevice";
 import { addCapture, launchStore } from "../support/testStore";
@@ -51,6 +51,58 @@ describe("keys", () => {
 
     expect(selectCaptureIds((await launchStore(device)).getState())).toHaveLength(5000);
   });
+});
+
+describe("large records", () => {
+  const choices = Array.from({ length: 30 }, () => "厨".repeat(200));
+  const workFields = Array.from({ length: 20 }, (_, index) =>
+    buildWorkField({ key: `field-${index}`, type: "choice", choices }),
+  );
+  const buildProjects = () => Array.from({ length: 12 }, () => buildProject());
+
+  async function saveProjects(store, projects) {
+    for (const project of projects) store.dispatch(projectSaved(project));
+    await store.dispatch(flushChanges());
+  }
+
+  test("reload within Android's limits", async () => {
+    const device = createTestDevice();
+    const projects = buildProjects().map((project) => ({ ...project, workFields }));
+
+    await saveProjects(await launchStore(device), projects);
+
+    expect(selectProjects((await launchStore(device)).getState())).toEqual(projects);
+  });
+
+  test("that grow in one launch after another reload within Android's limits", async () => {
+    const device = createTestDevice();
+    const projects = buildProjects();
+    await saveProjects(await launchStore(device), projects);
+
+    for (const project of projects)
+      await saveProjects(await launchStore(device), [{ ...project, workFields }]);
+
+    const storedProjects = selectProjects((await launchStore(device)).getState());
+    expect(storedProjects.map((project) => project.workFields.length)).toEqual(Array(12).fill(20));
+  });
+
+  test("load from the later key if the earlier one was not cleared", async () => {
+    const device = createTestDevice();
+    const project = buildProject();
+    const grownProject = { ...project, workFields };
+    device.keyValueStore.values.set("projects", JSON.stringify({ formatVersion: 1, data: [project] }));
+    device.keyValueStore.values.set("projects:1", JSON.stringify({ formatVersion: 1, data: [grownProject] }));
+
+    expect(selectProjects((await launchStore(device)).getState())).toEqual([grownProject]);
+  });
+});
+
+test("two stored records with one file name get different names at launch", async () => {
+  const { device } = await setUpLibrary(2, { filenameTemplate: "{date:YYYYMMDD}", fileName: "20270108.jpg" });
+
+  const captures = selectAllCaptures((await launchStore(device)).getState());
+
+  expect(captures.map(({ fileName }) => fileName).sort()).toEqual(["20270108.jpg", "20270108_2.jpg"]);
 });
 
 describe("a move between projects", () => {

@@ -1,9 +1,13 @@
+import { getCompanionUri } from "../../services/mediaPaths";
 import { selectAllCaptures } from "../../store/capturesSlice";
 import { createDraft, saveCapture } from "../../store/captureThunks";
+import { createAppStore } from "../../store/createAppStore";
 import { deleteCaptures } from "../../store/deleteThunks";
 import { pairSaved } from "../../store/pairsSlice";
 import { projectSaved, selectProjects } from "../../store/projectsSlice";
+import { startApp } from "../../store/startupThunks";
 import { buildPair, buildProject } from "../support/builders";
+import { createDeferred } from "../support/deferred";
 import { createFaultyDevice } from "../support/faultyDevice";
 import { flushPromises } from "../support/flushPromises";
 import { createJpeg } from "../support/jpeg";
@@ -66,6 +70,18 @@ test("a delete succeeds on a full disk", async () => {
   });
 });
 
+test("a delete removes a sidecar that was only partly written", async () => {
+  const { device, store, capture } = await setUpProjectCapture();
+  await device.fileStore.move(
+    getCompanionUri(device, capture.id, "json"),
+    getCompanionUri(device, capture.id, "tmp"),
+  );
+
+  await store.dispatch(deleteCaptures([capture.id]));
+
+  expect(device.fileStore.listFileUris("media/")).toEqual([]);
+});
+
 test("a file left in the camera's cache returns labeled as recovered, at its modification time", async () => {
   const device = createTestDevice();
   await device.camera.writePhoto();
@@ -94,6 +110,24 @@ test("an interrupted copy from the camera's cache is replaced by the complete fi
   device.fileStore.putFile("media/abc.jpg", bytes.slice(0, 100));
 
   expect(await relaunchAndListCaptures(device)).toMatchObject([{ sha256: computeSha256(bytes) }]);
+});
+
+test("a partial copy is not hashed while the complete file cannot be moved", async () => {
+  const device = createTestDevice();
+  const bytes = await createJpeg();
+  device.fileStore.putFile(`${device.camera.outputDirectory}claimed_abc.jpg`, bytes);
+  device.fileStore.putFile("media/abc.jpg", bytes.slice(0, 100));
+  jest.spyOn(device.fileStore, "move").mockRejectedValueOnce(new Error("ENOSPC"));
+  await launchStore(device);
+
+  expect(await relaunchAndListCaptures(device)).toMatchObject([{ sha256: computeSha256(bytes) }]);
+});
+
+test("a file whose save had begun is recovered even if it does not decode", async () => {
+  const device = createTestDevice();
+  device.fileStore.putFile(`${device.camera.outputDirectory}claimed_abc.jpg`, "not a JPEG");
+
+  expect(await relaunchAndListCaptures(device)).toMatchObject([{ id: "abc", recovered: true }]);
 });
 
 describe("after the key-value store is wiped", () => {
@@ -128,6 +162,27 @@ describe("after the key-value store is wiped", () => {
     await launchStore(device);
 
     expect(await relaunchAndListCaptures(device)).toEqual([capture]);
+  });
+
+  test("a recovered capture does not take the seq of a save in progress", async () => {
+    const { device } = await setUpProjectCapture();
+    device.keyValueStore.values.clear();
+    const store = createAppStore(device);
+    const digest = createDeferred<string>();
+    jest.spyOn(device.hasher, "hashBytes").mockReturnValueOnce(digest.promise);
+    const draft = { ...store.dispatch(createDraft("photo", null)), projectId: "kitchen" };
+    const save = store.dispatch(saveCapture(draft, await device.camera.writePhoto()));
+    await flushPromises();
+
+    await store.dispatch(startApp());
+    digest.resolve(computeSha256("photo"));
+    await save;
+
+    expect(
+      selectAllCaptures(store.getState())
+        .map(({ seq }) => seq)
+        .sort(),
+    ).toEqual([1, 2]);
   });
 
   test("the next capture continues the recovered seq", async () => {

@@ -4,6 +4,7 @@ import { layOutReport, renderReportHtml } from "../../domain/report/reportHtml";
 import type { Capture } from "../../types/records";
 import type { Report, ReportEntry, ReportImage, ReportOptions } from "../../types/report";
 import { buildCapture } from "./builders";
+import { FONT_PATHS } from "./device/fontFiles";
 
 export function buildReportOptions(overrides: Partial<ReportOptions> = {}): ReportOptions {
   return {
@@ -59,16 +60,12 @@ export function buildFields(getLabel: (index: number) => string, getValue: (inde
   };
 }
 
-function readFont(path: string) {
-  return readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`), "base64");
-}
-
 export function renderReport(report: Report) {
   const pages = layOutReport(report);
   const html = renderReportHtml(pages, report.options, {
-    regular: readFont("ibm-plex-sans/400Regular/IBMPlexSans_400Regular"),
-    semiBold: readFont("ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold"),
-    mono: readFont("ibm-plex-mono/500Medium/IBMPlexMono_500Medium"),
+    regular: readFileSync(FONT_PATHS.regular, "base64"),
+    semiBold: readFileSync(FONT_PATHS.semiBold, "base64"),
+    mono: readFileSync(FONT_PATHS.mono, "base64"),
   });
   return { html, pageCount: pages.length };
 }

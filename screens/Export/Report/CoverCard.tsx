@@ -8,8 +8,9 @@ import { ListRow } from "../../../components/ListRow";
 import { SwitchTrack } from "../../../components/SwitchRow";
 import { Touchable } from "../../../components/Touchable";
 import { MIN_TOUCH_SIZE, radii } from "../../../constants/theme";
+import { listAvailablePhotos } from "../../../domain/pairs";
 import { getReportTitle } from "../../../domain/report/coverPage";
-import { chooseCoverCapture, listCoverCandidates } from "../../../domain/report/selection";
+import { chooseCoverCapture } from "../../../domain/report/selection";
 import { formatDateTime } from "../../../domain/timestamps";
 import { useAppSelector } from "../../../hooks/useAppStore";
 import { selectTimeFormat } from "../../../store/settingsSlice";
@@ -32,7 +33,7 @@ export function CoverCard({ options, onChange, captures }: CoverCardProps): Reac
   const { hasCover, coverCaptureId } = options;
   const timeFormat = useAppSelector(selectTimeFormat);
   const [openEditor, setOpenEditor] = useState<"details" | "photo" | null>(null);
-  const candidateIds = useMemo(() => listCoverCandidates(captures).map(({ id }) => id), [captures]);
+  const candidateIds = useMemo(() => listAvailablePhotos(captures).map(({ id }) => id), [captures]);
   const coverCapture = useMemo(
     () => chooseCoverCapture(captures, coverCaptureId),
     [captures, coverCaptureId],

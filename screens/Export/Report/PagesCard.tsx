@@ -8,7 +8,8 @@ import { Notice } from "../../../components/Notice";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { spacing } from "../../../constants/theme";
-import { listReportPairs, listUnpairedPhotos } from "../../../domain/report/selection";
+import { listContainedPairs } from "../../../domain/pairs";
+import { listUnpairedPhotos } from "../../../domain/report/selection";
 import { formatCount } from "../../../domain/text";
 import { useAppSelector } from "../../../hooks/useAppStore";
 import { selectPairs } from "../../../store/pairsSlice";
@@ -37,7 +38,7 @@ export function PagesCard({ options, onChange, captures, projectId }: PagesCardP
   const navigation = useNavigation();
   const hasLocation = useAppSelector((state) => selectSettings(state).stampFields.includes("location"));
   const pairs = useAppSelector(selectPairs);
-  const pairCount = useMemo(() => listReportPairs(pairs, captures).length, [pairs, captures]);
+  const pairCount = useMemo(() => listContainedPairs(pairs, captures).length, [pairs, captures]);
   const unpairedPhotos = useMemo(() => listUnpairedPhotos(pairs, captures), [pairs, captures]);
 
   function openCompare(): void {

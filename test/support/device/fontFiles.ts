@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import type { FontFiles, FontName } from "../../../types/media";
 
-const FONT_PATHS: Record<FontName, string> = {
+export const FONT_PATHS: Record<FontName, string> = {
   regular: require.resolve("@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf"),
   medium: require.resolve("@expo-google-fonts/ibm-plex-sans/500Medium/IBMPlexSans_500Medium.ttf"),
   semiBold: require.resolve("@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf"),
