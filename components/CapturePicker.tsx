@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { Modal } from "react-native";
 
 import type { CaptureSelection } from "../domain/captureSelection";
 import { useCaptureSelection, useSelectedCount } from "../hooks/useCaptureSelection";
@@ -8,7 +7,7 @@ import { BottomBar } from "./BottomBar";
 import { CaptureList, type SuggestedCaptures } from "./CaptureList/CaptureList";
 import { formatSelectedCount, SelectAllButton } from "./CaptureSelectionBar/SelectAllButton";
 import { EmptyState } from "./EmptyState";
-import { Screen } from "./Screen";
+import { FullScreenModal } from "./FullScreenModal";
 import { ScreenBar } from "./ScreenBar";
 
 interface PickerProps {
@@ -16,7 +15,6 @@ interface PickerProps {
   /** Newest first. Must keep its identity between renders, as must `suggested`. */
   captureIds: readonly string[];
   suggested?: SuggestedCaptures;
-  emptyMessage?: string;
   /** Called on Close or Back. */
   onClose: () => void;
 }
@@ -36,12 +34,17 @@ interface MultiplePickerProps extends PickerProps {
 function PickerList({
   captureIds,
   suggested,
-  emptyMessage = "Photos and videos you take appear here.",
   selection,
   onPick,
 }: PickerProps & { selection?: CaptureSelection; onPick?: (captureId: string) => void }): ReactElement {
   if (captureIds.length === 0) {
-    return <EmptyState icon="image-multiple-outline" title="Nothing to choose from" message={emptyMessage} />;
+    return (
+      <EmptyState
+        icon="image-multiple-outline"
+        title="Nothing to choose from"
+        message="Photos and videos you take appear here."
+      />
+    );
   }
   return (
     <CaptureList
@@ -103,14 +106,8 @@ function MultiplePicker(props: MultiplePickerProps): ReactElement {
 /** A full-screen grid for choosing one capture or many. It is open while mounted. */
 export function CapturePicker(props: SinglePickerProps | MultiplePickerProps): ReactElement {
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <Screen>{props.mode === "one" ? <SinglePicker {...props} /> : <MultiplePicker {...props} />}</Screen>
-    </Modal>
+    <FullScreenModal title={props.title} onClose={props.onClose}>
+      {props.mode === "one" ? <SinglePicker {...props} /> : <MultiplePicker {...props} />}
+    </FullScreenModal>
   );
 }

@@ -1,17 +1,18 @@
 import { type ReactElement, useState } from "react";
 
 import { formatCount, formatInteger } from "../domain/text";
-import { useAppDispatch, useAppStore } from "../hooks/useAppStore";
+import { useAppStore } from "../hooks/useAppStore";
 import { useCancellableTask } from "../hooks/useCancellableTask";
 import { useToast } from "../hooks/useToast";
 import { selectCapturesByIds } from "../store/capturesSlice";
 import { deleteCaptures, type DeleteOutcome } from "../store/deleteThunks";
 import { selectPairs } from "../store/pairsSlice";
 import type { RootState } from "../store/types";
-import { AppButton } from "./AppButton";
-import { AppDialog } from "./AppDialog";
+import type { Capture } from "../types/records";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { createFileRow, getFailureHeading, getSuccessHeading, omitEmptyRows } from "./countRows";
 import { type CountRow, CountTable } from "./CountTable";
+import { MessageDialog } from "./MessageDialog";
 import { ProgressDialog } from "./ProgressDialog";
 
 interface DeleteCapturesDialogProps {
@@ -25,7 +26,7 @@ interface DeleteCapturesDialogProps {
 
 interface PartialFailure {
   deletedCount: number;
-  failedFileNames: string[];
+  failedCaptures: Capture[];
 }
 
 function countAffectedPairs(state: RootState, captureIds: readonly string[]): number {
@@ -50,16 +51,11 @@ function formatOutcome(deletedCount: number, totalCount: number): string {
   return `Stopped. ${formatInteger(deletedCount)} of ${formatCount(totalCount, "capture")} deleted.`;
 }
 
-function listFailureRows({ deletedCount, failedFileNames }: PartialFailure): CountRow[] {
-  const failedRow: CountRow = {
-    icon: "alert-circle",
-    tone: "error",
-    label: "Not deleted",
-    count: failedFileNames.length,
-    fileNames: failedFileNames,
-  };
-  if (deletedCount === 0) return [failedRow];
-  return [{ icon: "check-circle", tone: "success", label: "Deleted", count: deletedCount }, failedRow];
+function listFailureRows({ deletedCount, failedCaptures }: PartialFailure): CountRow[] {
+  return omitEmptyRows([
+    { ...getSuccessHeading("Deleted"), count: deletedCount },
+    createFileRow(getFailureHeading("Not deleted"), failedCaptures),
+  ]);
 }
 
 /** The whole delete flow: confirmation, progress and result. It is open while mounted. */
@@ -69,7 +65,6 @@ export function DeleteCapturesDialog({
   onDeleted,
 }: DeleteCapturesDialogProps): ReactElement {
   const store = useAppStore();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
   const { progress, runTask, cancelTask } = useCancellableTask();
   // Counted once, so that the question does not change while the records are being removed.
@@ -84,10 +79,10 @@ export function DeleteCapturesDialog({
 
   function reportOutcome({ deletedIds, failedIds }: DeleteOutcome): void {
     if (failedIds.length > 0) {
-      const failedFileNames = selectCapturesByIds(store.getState(), failedIds).map(
-        ({ fileName }) => fileName,
-      );
-      setFailure({ deletedCount: deletedIds.length, failedFileNames });
+      setFailure({
+        deletedCount: deletedIds.length,
+        failedCaptures: selectCapturesByIds(store.getState(), failedIds),
+      });
       return;
     }
     showToast(formatOutcome(deletedIds.length, totalCount));
@@ -95,26 +90,25 @@ export function DeleteCapturesDialog({
   }
 
   async function runDelete(): Promise<void> {
-    const outcome = await runTask(totalCount, (options) => dispatch(deleteCaptures(captureIds, options)));
+    const outcome = await runTask(totalCount, (options) =>
+      store.dispatch(deleteCaptures(captureIds, options)),
+    );
     if (outcome.status === "ignored") return;
     const deleteOutcome = outcome.status === "failed" ? null : outcome.value;
     reportOutcome(deleteOutcome ?? { deletedIds: [], failedIds: [...captureIds] });
   }
 
   if (failure !== null) {
-    const closeResult = (): void => endFlow(failure.deletedCount);
     return (
-      <AppDialog
-        isVisible
+      <MessageDialog
         icon="delete-alert-outline"
         tone="error"
-        title={`Couldn’t delete ${formatCount(failure.failedFileNames.length, "capture")}`}
+        title={`Couldn’t delete ${formatCount(failure.failedCaptures.length, "capture")}`}
         message="The phone didn’t allow the change. Anything not deleted is still in the Library, so you can try again."
-        onDismiss={closeResult}
-        actions={<AppButton label="Close" onPress={closeResult} />}
+        onClose={() => endFlow(failure.deletedCount)}
       >
         <CountTable rows={listFailureRows(failure)} />
-      </AppDialog>
+      </MessageDialog>
     );
   }
 

@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 
 import { formatMediaCounts } from "../domain/sharing";
-import type { FileDelivery } from "../hooks/useFileDelivery";
+import type { FileDelivery, UnsavedFiles } from "../hooks/useFileDelivery";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { createFileRow, getFailureHeading } from "./countRows";
 import { CountTable } from "./CountTable";
 import { ProgressDialog } from "./ProgressDialog";
 
-const OFFER_MESSAGES = {
-  accessDenied:
+const OFFER_MESSAGES: Record<UnsavedFiles["reason"], string> = {
+  libraryDenied:
     "Chalkline isn’t allowed to add to your photo library. You can allow it in your phone’s settings, or share instead.",
-  saveFailed: "Your photo library refused the save. You can share instead.",
-} as const;
+  libraryFailed: "Your photo library refused the save. You can share instead.",
+  directoryFailed: "The folder may be full or read-only. You can share instead, or try another folder.",
+};
 
 /** The progress and the share sheet offer of `useFileDelivery`. */
 export function FileDeliveryDialogs({ delivery }: { delivery: FileDelivery }): ReactElement {
@@ -19,30 +21,20 @@ export function FileDeliveryDialogs({ delivery }: { delivery: FileDelivery }): R
     return <ProgressDialog title="Saving" progress={saveProgress} onCancel={cancelSave} />;
 
   const { reason, files } = shareSheetOffer.details;
-  const fileNames = files.map(({ fileName }) => fileName);
+  const isDirectory = reason === "directoryFailed";
   return (
     <ConfirmDialog
       isVisible
-      icon="download-off-outline"
+      icon={isDirectory ? "folder-alert-outline" : "download-off-outline"}
       tone="warning"
-      title={`Couldn’t save ${formatMediaCounts(files)}`}
+      title={`Couldn’t save ${isDirectory ? "to that folder" : formatMediaCounts(files)}`}
       message={OFFER_MESSAGES[reason]}
       confirmLabel="Share instead"
       onConfirm={shareSheetOffer.confirm}
       onCancel={shareSheetOffer.cancel}
     >
-      {reason === "saveFailed" && (
-        <CountTable
-          rows={[
-            {
-              icon: "alert-circle-outline",
-              tone: "error",
-              label: "Not saved",
-              count: files.length,
-              fileNames,
-            },
-          ]}
-        />
+      {reason !== "libraryDenied" && (
+        <CountTable rows={[createFileRow(getFailureHeading("Not saved"), files)]} />
       )}
     </ConfirmDialog>
   );

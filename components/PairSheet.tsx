@@ -4,6 +4,7 @@ import { MAX_PAIR_TITLE_LENGTH } from "../constants/limits";
 import { findPair } from "../domain/pairs";
 import { getLengthError } from "../domain/text";
 import { useAppDispatch, useAppSelector } from "../hooks/useAppStore";
+import { useDiscardConfirmation } from "../hooks/useDiscardConfirmation";
 import { useToast } from "../hooks/useToast";
 import { pairRemoved, selectPairs } from "../store/pairsSlice";
 import { savePair } from "../store/pairThunks";
@@ -26,13 +27,9 @@ export function PairSheet({ beforeId, afterId, onClose }: PairSheetProps): React
   const savedPair = useAppSelector((state) => findPair(selectPairs(state), beforeId, afterId));
   const savedTitle = savedPair?.title ?? "";
   const [title, setTitle] = useState(savedTitle);
-  const [confirmation, setConfirmation] = useState<"discard" | "delete" | null>(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { requestClose, dialogProps } = useDiscardConfirmation(title.trim() !== savedTitle, onClose);
   const titleError = getLengthError(title, MAX_PAIR_TITLE_LENGTH);
-
-  function requestClose(): void {
-    if (title.trim() === savedTitle) onClose();
-    else setConfirmation("discard");
-  }
 
   function submitPair(): void {
     if (titleError !== null) return;
@@ -50,14 +47,18 @@ export function PairSheet({ beforeId, afterId, onClose }: PairSheetProps): React
   return (
     <>
       <Sheet
-        isVisible={confirmation === null}
+        isVisible={!dialogProps.isVisible && !isConfirmingDelete}
         title={savedPair ? "Edit pair" : "Save pair"}
         onDismiss={requestClose}
         footer={
           <>
             <AppButton label="Save" isDisabled={titleError !== null} onPress={submitPair} />
             {savedPair && (
-              <AppButton label="Delete pair" variant="dangerText" onPress={() => setConfirmation("delete")} />
+              <AppButton
+                label="Delete pair"
+                variant="dangerText"
+                onPress={() => setIsConfirmingDelete(true)}
+              />
             )}
           </>
         }
@@ -75,21 +76,17 @@ export function PairSheet({ beforeId, afterId, onClose }: PairSheetProps): React
           onSubmitEditing={submitPair}
         />
       </Sheet>
-      <DiscardDialog
-        isVisible={confirmation === "discard"}
-        onDiscard={onClose}
-        onKeepEditing={() => setConfirmation(null)}
-      />
+      <DiscardDialog {...dialogProps} />
       {savedPair && (
         <ConfirmDialog
-          isVisible={confirmation === "delete"}
+          isVisible={isConfirmingDelete}
           isDestructive
           icon="trash-can-outline"
           title="Delete this pair?"
           message="Both photos stay in your library."
           confirmLabel="Delete"
           onConfirm={() => deletePair(savedPair.id)}
-          onCancel={() => setConfirmation(null)}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </>

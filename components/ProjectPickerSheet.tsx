@@ -12,8 +12,8 @@ import { AppButton } from "./AppButton";
 import { AppText } from "./AppText";
 import { ListRow } from "./ListRow";
 import { ProjectCover } from "./ProjectCover";
+import { SearchField } from "./SearchField";
 import { Sheet } from "./Sheet";
-import { TextField } from "./TextField";
 
 /** A sheet is sized by its content and cannot virtualize it, so rows are added in batches. */
 const ROW_BATCH_SIZE = 20;
@@ -86,14 +86,11 @@ function ProjectOptions({
   return (
     <>
       {projects.length > 1 && (
-        <TextField
+        <SearchField
           label="Search projects"
-          isLabelHidden
           placeholder="Search by name, client or address"
-          value={query}
-          autoCorrect={false}
-          returnKeyType="search"
-          onChangeText={setQuery}
+          query={query}
+          onChange={setQuery}
         />
       )}
       <View role="radiogroup" aria-label="Project">

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
-import { INTEGRITY_DISCLAIMER, RECOVERED_LABEL, VERIFY_RESULT_LABELS } from "../domain/integrity";
+import { INTEGRITY_DISCLAIMER, RECOVERED_LABEL } from "../domain/integrity";
 import { formatCount, formatInteger } from "../domain/text";
 import type { BatchVerification, VerificationSummary } from "../hooks/useBatchVerification";
 import { AppButton } from "./AppButton";
 import { AppDialog } from "./AppDialog";
+import { getResultHeading } from "./countRows";
 import { CountTable } from "./CountTable";
 import { Footnote } from "./Footnote";
 import { Notice } from "./Notice";
 import { ProgressDialog } from "./ProgressDialog";
-import { VERIFY_RESULT_STYLES } from "./verifyResultStyles";
 
 const RESULTS = ["match", "mismatch", "missing"] as const;
 
@@ -70,13 +70,7 @@ export function VerificationDialogs({
         </>
       }
     >
-      <CountTable
-        rows={RESULTS.map((result) => ({
-          ...VERIFY_RESULT_STYLES[result],
-          label: VERIFY_RESULT_LABELS[result],
-          count: counts[result],
-        }))}
-      />
+      <CountTable rows={RESULTS.map((result) => ({ ...getResultHeading(result), count: counts[result] }))} />
       <Footnote text={INTEGRITY_DISCLAIMER} />
       {recoveredCount > 0 && (
         <Notice

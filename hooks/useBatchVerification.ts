@@ -33,7 +33,7 @@ export interface BatchVerification {
 /** Verifies many captures. Pass the result to `VerificationDialogs`. */
 export function useBatchVerification(): BatchVerification {
   const store = useAppStore();
-  const { haptics, keepAwake } = useDeviceServices();
+  const { haptics } = useDeviceServices();
   const showToast = useToast();
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [summary, setSummary] = useState<VerificationSummary | null>(null);
@@ -56,10 +56,9 @@ export function useBatchVerification(): BatchVerification {
   }
 
   async function start(captureIds: readonly string[]): Promise<void> {
-    const outcome = await runTask(captureIds.length, (options) => {
-      const releaseKeepAwake = keepAwake.acquire();
-      return store.dispatch(verifyCaptures(captureIds, options)).finally(releaseKeepAwake);
-    });
+    const outcome = await runTask(captureIds.length, (options) =>
+      store.dispatch(verifyCaptures(captureIds, options)),
+    );
     if (outcome.status === "ignored") return;
     if (outcome.status === "failed") {
       showToast("Couldn’t finish checking. Try again.");

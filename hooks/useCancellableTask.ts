@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { getPercentage } from "../domain/progress";
 import type { TaskOptions, TaskProgress } from "../types/tasks";
+import { useDeviceServices } from "./useDeviceServices";
 
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -38,33 +39,39 @@ function throttleProgress(onProgress: (progress: TaskProgress) => void): (progre
   };
 }
 
-/** Runs one task at a time, and aborts it when the component unmounts. */
+/** Runs one task at a time with the screen kept awake, and aborts it when the component unmounts. */
 export function useCancellableTask(): CancellableTask {
+  const { keepAwake } = useDeviceServices();
   const [progress, setProgress] = useState<TaskProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
   const cancelTask = useCallback(() => controllerRef.current?.abort(), []);
   useEffect(() => cancelTask, [cancelTask]);
 
-  const runTask = useCallback<CancellableTask["runTask"]>(async (totalCount, task) => {
-    if (controllerRef.current !== null) return { status: "ignored" };
-    const controller = new AbortController();
-    const { signal } = controller;
-    controllerRef.current = controller;
-    setProgress({ completedCount: 0, totalCount });
-    const onProgress = throttleProgress((nextProgress) => {
-      if (controllerRef.current === controller) setProgress(nextProgress);
-    });
-    try {
-      const value = await task({ signal, onProgress });
-      return signal.aborted ? { status: "cancelled", value } : { status: "completed", value };
-    } catch (error) {
-      return signal.aborted ? { status: "cancelled", value: null } : { status: "failed", error };
-    } finally {
-      controllerRef.current = null;
-      setProgress(null);
-    }
-  }, []);
+  const runTask = useCallback<CancellableTask["runTask"]>(
+    async (totalCount, task) => {
+      if (controllerRef.current !== null) return { status: "ignored" };
+      const controller = new AbortController();
+      const { signal } = controller;
+      controllerRef.current = controller;
+      setProgress({ completedCount: 0, totalCount });
+      const onProgress = throttleProgress((nextProgress) => {
+        if (controllerRef.current === controller) setProgress(nextProgress);
+      });
+      const releaseKeepAwake = keepAwake.acquire();
+      try {
+        const value = await task({ signal, onProgress });
+        return signal.aborted ? { status: "cancelled", value } : { status: "completed", value };
+      } catch (error) {
+        return signal.aborted ? { status: "cancelled", value: null } : { status: "failed", error };
+      } finally {
+        releaseKeepAwake();
+        controllerRef.current = null;
+        setProgress(null);
+      }
+    },
+    [keepAwake],
+  );
 
   return { progress, runTask, cancelTask };
 }

@@ -27,7 +27,7 @@ interface CaptureListProps {
   captures?: readonly Capture[];
   /** Members of `captureIds` that are listed first, in a section of their own. */
   suggested?: SuggestedCaptures;
-  layout?: LibraryLayout;
+  layout: LibraryLayout;
   /** A long press starts it. While it is active, a press selects instead of calling `onPressCapture`. */
   selection?: CaptureSelection;
   onPressCapture?: (captureId: string) => void;
@@ -57,7 +57,7 @@ export function CaptureList({
   captureIds,
   captures,
   suggested,
-  layout = "timeline",
+  layout,
   selection,
   onPressCapture,
   header,

@@ -13,7 +13,7 @@ import { useBulkEdit, type BulkFlowProps } from "./useBulkEdit";
 export function AssignProjectSheet(props: BulkFlowProps): ReactElement {
   const store = useAppStore();
   const navigation = useNavigation();
-  const { isRunning, progress, applyEdit, cancel } = useBulkEdit(props);
+  const { isRunning, progress, applyEdit, cancelEdit } = useBulkEdit(props);
   const [commonProjectId] = useState(() =>
     getCommonValue(selectCapturesByIds(store.getState(), props.captureIds), ({ projectId }) => projectId),
   );
@@ -32,7 +32,7 @@ export function AssignProjectSheet(props: BulkFlowProps): ReactElement {
         onDismiss={props.onClose}
         onCreateProject={() => navigation.navigate("ProjectEdit", {})}
       />
-      <ProgressDialog title="Moving captures" progress={progress} onCancel={cancel} />
+      <ProgressDialog title="Moving captures" progress={progress} onCancel={cancelEdit} />
     </>
   );
 }

@@ -21,7 +21,7 @@ interface BulkEdit {
   progress: TaskProgress | null;
   /** `outcomeText` completes the toast: "5 captures" + " moved to Deck". Never rejects. */
   applyEdit: (edit: CaptureEdit, outcomeText: string) => Promise<void>;
-  cancel: () => void;
+  cancelEdit: () => void;
 }
 
 export function useBulkEdit({ captureIds, onEdited, onClose }: BulkFlowProps): BulkEdit {
@@ -51,6 +51,6 @@ export function useBulkEdit({ captureIds, onEdited, onClose }: BulkFlowProps): B
     isRunning: progress !== null,
     progress: totalCount > EDIT_BATCH_SIZE ? progress : null,
     applyEdit,
-    cancel: cancelTask,
+    cancelEdit: cancelTask,
   };
 }

@@ -2,11 +2,19 @@ import type { ReactElement } from "react";
 
 import type { ShareAction } from "../../types/sharing";
 import { FileDeliveryDialogs } from "../FileDeliveryDialogs";
+import { MismatchDialog } from "../MismatchDialog";
 import { ProgressDialog } from "../ProgressDialog";
+import { StagingErrorDialog } from "../StagingErrorDialog";
 import { ACTION_LABELS } from "./actionLabels";
-import { MismatchDialog, SkippedFilesDialog, StagingErrorDialog } from "./ShareDialogs";
 import { ShareOptionsSheet } from "./ShareOptionsSheet";
+import { SkippedFilesDialog } from "./SkippedFilesDialog";
 import { useShareFlow } from "./useShareFlow";
+
+const STAGING_FAILURE = {
+  icon: "alert-circle-outline",
+  title: "Couldn’t prepare the files",
+  message: "Your captures are unchanged. Please try again.",
+} as const;
 
 interface ShareCapturesSheetProps {
   captureIds: readonly string[];
@@ -38,7 +46,9 @@ export function ShareCapturesSheet({ captureIds, action, onClose }: ShareCapture
       />
       {mismatchWarning && <MismatchDialog actionLabel={ACTION_LABELS[action]} warning={mismatchWarning} />}
       <FileDeliveryDialogs delivery={delivery} />
-      {step.name === "failed" && <StagingErrorDialog error={step.error} onClose={onClose} />}
+      {step.name === "failed" && (
+        <StagingErrorDialog error={step.error} fallback={STAGING_FAILURE} onClose={onClose} />
+      )}
       {step.name === "skipped" && (
         <SkippedFilesDialog action={action} result={step.result} onClose={onClose} />
       )}

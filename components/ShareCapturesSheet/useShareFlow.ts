@@ -8,6 +8,7 @@ import { useFileDelivery, type FileDelivery } from "../../hooks/useFileDelivery"
 import { useMismatchWarning } from "../../hooks/useMismatchWarning";
 import { stageCaptures } from "../../store/shareThunks";
 import { verifyCaptures } from "../../store/verifyThunks";
+import type { Capture } from "../../types/records";
 import type { ShareOptions, StagingResult } from "../../types/sharing";
 import type { TaskProgress } from "../../types/tasks";
 
@@ -21,8 +22,7 @@ interface ShareFlow {
   startFlow: (options: ShareOptions) => Promise<void>;
   progress: TaskProgress | null;
   cancelTask: () => void;
-  /** Its details are the names of the mismatched files. */
-  mismatchWarning: PendingConfirmation<string[]> | null;
+  mismatchWarning: PendingConfirmation<Capture[]> | null;
   delivery: FileDelivery;
 }
 
@@ -59,7 +59,7 @@ export function useShareFlow(captureIds: readonly string[], onClose: () => void)
 
     const result = outcome.value;
     setStep({ name: "delivering" });
-    if (result.stagedFiles.length > 0) await delivery.deliverFiles(options.action, result.stagedFiles);
+    if (result.stagedFiles.length > 0) await delivery.deliverMedia(options.action, result.stagedFiles);
     if (result.skippedFiles.length === 0) return onClose();
     haptics.play("warning");
     setStep({ name: "skipped", result });

@@ -11,7 +11,7 @@ import type { Capture } from "../../types/records";
 const HEADING = { icon: "compare", title: "Two photos needed" } as const;
 
 interface CompareEmptyStateProps {
-  /** Undefined stands for the whole library. */
+  /** Undefined selects the whole library. */
   projectId: string | null | undefined;
   /** The only photo, if there is one. */
   photo: Capture | undefined;

@@ -27,7 +27,7 @@ export function CompareSlider({ photos, bounds }: { photos: PairPhotos; bounds: 
   const size = getSliderSize(photos.before, photos.after, bounds);
   const { width } = size;
   const dividerPercent = useSharedValue(INITIAL_PERCENT);
-  /** Where the divider last came to rest, for screen readers. */
+  /** The divider's position after the last gesture, for screen readers. */
   const [settledPercent, setSettledPercent] = useState(INITIAL_PERCENT);
 
   function toPercent(x: number): number {

@@ -9,11 +9,12 @@ import { useMismatchWarning } from "../../hooks/useMismatchWarning";
 import { COMPOSITE_STEP_COUNT, type CompositeFile } from "../../services/compositeService";
 import { stageComposite } from "../../store/pairThunks";
 import { verifyCaptures } from "../../store/verifyThunks";
+import type { Capture } from "../../types/records";
 import type { TaskProgress } from "../../types/tasks";
 
 type CompositeStep =
   | { name: "idle" | "verifying" | "staging" }
-  | { name: "missing"; fileNames: string[] }
+  | { name: "missing"; captures: Capture[] }
   | { name: "failed"; error: unknown }
   | { name: "ready"; file: CompositeFile };
 
@@ -23,7 +24,7 @@ export interface CompositeExport {
   endExport: () => void;
   progress: TaskProgress | null;
   cancelTask: () => void;
-  mismatchWarning: PendingConfirmation<string[]> | null;
+  mismatchWarning: PendingConfirmation<Capture[]> | null;
 }
 
 const IDLE_STEP: CompositeStep = { name: "idle" };
@@ -49,8 +50,8 @@ export function useCompositeExport(): CompositeExport {
     const missingIds = verified.value
       .filter(({ result }) => result === "missing")
       .map(({ captureId }) => captureId);
-    const fileNames = captures.filter(({ id }) => missingIds.includes(id)).map(({ fileName }) => fileName);
-    if (fileNames.length > 0) return { name: "missing", fileNames };
+    const missingCaptures = captures.filter(({ id }) => missingIds.includes(id));
+    if (missingCaptures.length > 0) return { name: "missing", captures: missingCaptures };
     if (!(await confirmMismatches(captureIds))) return IDLE_STEP;
 
     setStep({ name: "staging" });

@@ -27,30 +27,37 @@ export function ExportSteps(params: ExportParams): ReactElement {
     );
   }
 
-  switch (step.name) {
-    case "options":
-    case "planning":
-      return (
-        <>
+  function renderStep(): ReactElement {
+    const isStarting = flow.progress !== null;
+    switch (step.name) {
+      case "options":
+        return (
           <OptionsView
             form={form}
-            isStarting={step.name === "planning"}
+            isStarting={isStarting}
             onStart={() => flow.startExport(createRequest(form))}
           />
-          {flow.partsConfirmation && <PartsDialog confirmation={flow.partsConfirmation} />}
-        </>
-      );
-    case "building":
-      return <ProgressView request={step.request} progress={flow.progress} onCancel={flow.cancelExport} />;
-    case "done":
-      return <ResultView request={step.request} output={step.output} />;
-    default:
-      return (
-        <StoppedView
-          step={step}
-          onRetry={() => flow.buildExport(step.request)}
-          onShowOptions={flow.showOptions}
-        />
-      );
+        );
+      case "building":
+        return <ProgressView request={step.request} progress={flow.progress} onCancel={flow.cancelExport} />;
+      case "done":
+        return <ResultView request={step.request} output={step.output} />;
+      default:
+        return (
+          <StoppedView
+            step={step}
+            isStarting={isStarting}
+            onRetry={() => flow.startExport(step.request)}
+            onShowOptions={flow.showOptions}
+          />
+        );
+    }
   }
+
+  return (
+    <>
+      {renderStep()}
+      {flow.partsConfirmation && <PartsDialog confirmation={flow.partsConfirmation} />}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 
+import { createFileRow, getSuccessHeading, omitEmptyRows } from "../../components/countRows";
 import { CountTable, type CountRow } from "../../components/CountTable";
 import { Footnote } from "../../components/Footnote";
 import { VERIFY_RESULT_STYLES } from "../../components/verifyResultStyles";
@@ -8,34 +9,24 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { selectCapturesByIds } from "../../store/capturesSlice";
 import type { RootState } from "../../store/types";
 import type { ExportOutput } from "../../types/export";
-import type { Capture } from "../../types/records";
-
-function listFiles(captures: readonly Capture[]): Pick<CountRow, "count" | "fileNames"> {
-  return { count: captures.length, fileNames: captures.map(({ fileName }) => fileName) };
-}
 
 function selectRows(state: RootState, { includedIds, skippedIds, mismatchedIds }: ExportOutput): CountRow[] {
   const skippedCaptures = selectCapturesByIds(state, skippedIds);
-  const rows: CountRow[] = [
-    { ...VERIFY_RESULT_STYLES.match, label: "Included", count: includedIds.length },
-    {
-      ...VERIFY_RESULT_STYLES.mismatch,
-      label: "Of these, marked as mismatch",
-      ...listFiles(selectCapturesByIds(state, mismatchedIds)),
-    },
-    {
-      ...VERIFY_RESULT_STYLES.missing,
-      label: "Skipped: file missing",
-      ...listFiles(skippedCaptures.filter(({ lastVerify }) => lastVerify === "missing")),
-    },
-    {
-      icon: "image-broken-variant",
-      tone: "warning",
-      label: "Skipped: can’t be opened",
-      ...listFiles(skippedCaptures.filter(({ lastVerify }) => lastVerify !== "missing")),
-    },
-  ];
-  return rows.filter(({ count }) => count > 0);
+  return omitEmptyRows([
+    { ...getSuccessHeading("Included"), count: includedIds.length },
+    createFileRow(
+      { ...VERIFY_RESULT_STYLES.mismatch, label: "Of these, marked as mismatch" },
+      selectCapturesByIds(state, mismatchedIds),
+    ),
+    createFileRow(
+      { ...VERIFY_RESULT_STYLES.missing, label: "Skipped: file missing" },
+      skippedCaptures.filter(({ lastVerify }) => lastVerify === "missing"),
+    ),
+    createFileRow(
+      { icon: "image-broken-variant", tone: "warning", label: "Skipped: can’t be opened" },
+      skippedCaptures.filter(({ lastVerify }) => lastVerify !== "missing"),
+    ),
+  ]);
 }
 
 /** The counts of an export, with the name of each file that has a problem. */

@@ -8,7 +8,7 @@ import { ScreenScrollView } from "../../components/ScreenScrollView";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { MAX_REPORT_PHOTO_COUNT } from "../../constants/limits";
 import { formatInteger } from "../../domain/text";
-import { ArchiveContentsCard } from "./ArchiveContentsCard";
+import { ArchiveContents } from "./ArchiveContents";
 import { CapturesCard } from "./CapturesCard";
 import { EXPORT_LABELS } from "./exportLabels";
 import { PhotoLimitDialog } from "./PhotoLimitDialog";
@@ -71,14 +71,13 @@ export function OptionsView({ form, isStarting, onStart }: OptionsViewProps): Re
             projectId={form.projectId}
           />
         ) : (
-          <ArchiveContentsCard captures={captures} />
+          <ArchiveContents captures={captures} />
         )}
         <RecentExports />
       </ScreenScrollView>
       <BottomBar>
         <AppButton
           label={EXPORT_LABELS[type].action}
-
           isLoading={isStarting}
           onPress={exceedsPhotoLimit ? () => setOverlay("photoLimit") : onStart}
         />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { AppButton } from "../../components/AppButton";
 import { Card } from "../../components/Card";
@@ -6,7 +6,6 @@ import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { Footnote } from "../../components/Footnote";
 import { ProgressMeter } from "../../components/ProgressMeter";
 import { formatByteSize } from "../../domain/text";
-import { useDeviceServices } from "../../hooks/useDeviceServices";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import type { ArchiveProgress } from "../../types/archive";
 import type { ExportRequest } from "../../types/export";
@@ -32,11 +31,9 @@ function describeStage(type: ExportType, progress: TaskProgress | ArchiveProgres
   return `Step 2 of 2: ${formatByteSize(progress.writtenBytes)} of ${formatByteSize(progress.totalBytes)} added`;
 }
 
-/** While it is mounted, the screen stays on and leaving asks first. */
+/** While it is mounted, leaving the screen asks first. */
 export function ProgressView({ request, progress, onCancel }: ProgressViewProps): ReactElement {
-  const { keepAwake } = useDeviceServices();
   const { dialogProps } = useDiscardGuard(true);
-  useEffect(() => keepAwake.acquire(), [keepAwake]);
 
   const { noun } = EXPORT_LABELS[request.type];
   const title = `Creating your ${noun}`;

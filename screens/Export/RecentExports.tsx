@@ -3,21 +3,22 @@ import { View } from "react-native";
 
 import { Card } from "../../components/Card";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { FileDeliveryDialogs } from "../../components/FileDeliveryDialogs";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
 import { colors } from "../../constants/theme";
 import { formatRelativeDateTime } from "../../domain/timestamps";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { useToast } from "../../hooks/useToast";
 import { useToday } from "../../hooks/useToday";
-import { attempt } from "../../services/tasks";
+import { tryOperation } from "../../services/tasks";
 import { deleteExport } from "../../store/exportThunks";
 import { selectTimeFormat } from "../../store/settingsSlice";
 import type { RecentExport } from "../../types/export";
-import { ExportDeliveryDialogs } from "./ExportDeliveryDialogs";
 import { EXPORT_LABELS, formatOutputSize } from "./exportLabels";
-import { useExportDelivery } from "./useExportDelivery";
 import { useRecentExports } from "./useRecentExports";
+import { useReportPreview } from "./useReportPreview";
 
 function getTitle({ files }: RecentExport): string {
   return files[0]?.fileName ?? "";
@@ -33,7 +34,8 @@ function RecentExportActions({ recentExport, isOpen, onClose }: RecentExportActi
   const { job, files } = recentExport;
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const delivery = useExportDelivery();
+  const delivery = useFileDelivery();
+  const previewReport = useReportPreview();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const reportFile = job.type === "pdf" ? files[0] : undefined;
 
@@ -43,7 +45,7 @@ function RecentExportActions({ recentExport, isOpen, onClose }: RecentExportActi
   };
 
   async function deleteFiles(): Promise<void> {
-    const isDeleted = await attempt(dispatch(deleteExport(job.id)));
+    const isDeleted = await tryOperation(dispatch(deleteExport(job.id)));
     setIsConfirmingDelete(false);
     if (!isDeleted) showToast("The export couldn’t be deleted. Please try again.");
   }
@@ -65,7 +67,7 @@ function RecentExportActions({ recentExport, isOpen, onClose }: RecentExportActi
               icon="eye-outline"
               title="Preview"
               trailing={null}
-              onPress={closeAndRun(() => delivery.previewFile(reportFile))}
+              onPress={closeAndRun(() => previewReport(reportFile))}
             />
           )}
           <ListRow
@@ -73,7 +75,7 @@ function RecentExportActions({ recentExport, isOpen, onClose }: RecentExportActi
             icon="folder-download-outline"
             title="Save to folder"
             trailing={null}
-            onPress={closeAndRun(() => delivery.saveFiles(files))}
+            onPress={closeAndRun(() => delivery.saveToPickedDirectory(files))}
           />
           <ListRow
             isFlush
@@ -94,7 +96,7 @@ function RecentExportActions({ recentExport, isOpen, onClose }: RecentExportActi
         onConfirm={deleteFiles}
         onCancel={() => setIsConfirmingDelete(false)}
       />
-      <ExportDeliveryDialogs delivery={delivery} />
+      <FileDeliveryDialogs delivery={delivery} />
     </>
   );
 }

@@ -4,16 +4,17 @@ import { useWindowDimensions } from "react-native";
 import { AppButton } from "../../components/AppButton";
 import { ButtonRow } from "../../components/ButtonRow";
 import { Card } from "../../components/Card";
+import { FileDeliveryDialogs } from "../../components/FileDeliveryDialogs";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { formatByteSize, formatCount } from "../../domain/text";
+import { useFileDelivery } from "../../hooks/useFileDelivery";
 import type { ExportOutput, ExportRequest } from "../../types/export";
-import { ExportDeliveryDialogs } from "./ExportDeliveryDialogs";
 import { EXPORT_LABELS, formatOutputSize } from "./exportLabels";
 import { ExportPicture } from "./ExportPicture";
 import { ExportSummary } from "./ExportSummary";
 import { StatusLayout } from "./StatusLayout";
-import { useExportDelivery } from "./useExportDelivery";
+import { useReportPreview } from "./useReportPreview";
 
 /** Below this window height the picture would push skipped and mismatched files out of view. */
 const MIN_HEIGHT_FOR_PICTURE = 740;
@@ -31,7 +32,8 @@ function describeOutput({ files, pageCount }: ExportOutput): string {
 }
 
 export function ResultView({ request, output }: ResultViewProps): ReactElement {
-  const delivery = useExportDelivery();
+  const delivery = useFileDelivery();
+  const previewReport = useReportPreview();
   const { files } = output;
   const { noun, icon } = EXPORT_LABELS[request.type];
   const reportFile = request.type === "pdf" ? files[0] : undefined;
@@ -48,9 +50,13 @@ export function ResultView({ request, output }: ResultViewProps): ReactElement {
           <AppButton label="Share" icon="share-variant-outline" onPress={() => delivery.shareFiles(files)} />
           <ButtonRow>
             {reportFile && (
-              <AppButton label="Preview" variant="tonal" onPress={() => delivery.previewFile(reportFile)} />
+              <AppButton label="Preview" variant="tonal" onPress={() => previewReport(reportFile)} />
             )}
-            <AppButton label="Save to folder" variant="tonal" onPress={() => delivery.saveFiles(files)} />
+            <AppButton
+              label="Save to folder"
+              variant="tonal"
+              onPress={() => delivery.saveToPickedDirectory(files)}
+            />
           </ButtonRow>
         </>
       }
@@ -72,7 +78,7 @@ export function ResultView({ request, output }: ResultViewProps): ReactElement {
           ))}
         </Card>
       )}
-      <ExportDeliveryDialogs delivery={delivery} />
+      <FileDeliveryDialogs delivery={delivery} />
     </StatusLayout>
   );
 }

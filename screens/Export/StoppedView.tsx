@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
 import { Icon, type IconName } from "../../components/Icon";
+import { describeSpaceError } from "../../components/StagingErrorDialog";
 import { radii, spacing } from "../../constants/theme";
 import { TONE_COLORS, type Tone } from "../../constants/tones";
-import { formatByteSize } from "../../domain/text";
 import { InsufficientSpaceError } from "../../services/freeSpace";
 import { EXPORT_LABELS } from "./exportLabels";
 import { ExportSummary } from "./ExportSummary";
@@ -14,6 +14,7 @@ import type { StoppedStep } from "./useExportFlow";
 
 interface StoppedViewProps {
   step: StoppedStep;
+  isStarting: boolean;
   onRetry: () => Promise<void>;
   onShowOptions: () => void;
 }
@@ -48,14 +49,8 @@ function describeStop(step: StoppedStep): StopDescription {
     };
   }
   if (step.error instanceof InsufficientSpaceError) {
-    const { requiredBytes, freeSpaceBytes } = step.error;
-    return {
-      icon: "database-alert-outline",
-      tone: "error",
-      title: "Not enough storage",
-      message: `This ${noun} needs about ${formatByteSize(requiredBytes)}, and your phone has ${formatByteSize(freeSpaceBytes)} left. Free up some space, delete a recent export or choose fewer captures.`,
-      retryLabel: "Retry",
-    };
+    const advice = "Free up some space, delete a recent export or choose fewer captures.";
+    return { ...describeSpaceError(step.error, advice), tone: "error", retryLabel: "Retry" };
   }
   return {
     icon: "alert-circle-outline",
@@ -67,7 +62,7 @@ function describeStop(step: StoppedStep): StopDescription {
 }
 
 /** An export that ended without a file. */
-export function StoppedView({ step, onRetry, onShowOptions }: StoppedViewProps): ReactElement {
+export function StoppedView({ step, isStarting, onRetry, onShowOptions }: StoppedViewProps): ReactElement {
   const { icon, tone, title, message, retryLabel } = describeStop(step);
   const { foreground, container } = TONE_COLORS[tone];
   return (
@@ -81,10 +76,11 @@ export function StoppedView({ step, onRetry, onShowOptions }: StoppedViewProps):
       message={message}
       actions={
         <>
-          {retryLabel !== null && <AppButton label={retryLabel} onPress={onRetry} />}
+          {retryLabel !== null && <AppButton label={retryLabel} isLoading={isStarting} onPress={onRetry} />}
           <AppButton
             label="Back to options"
             variant={retryLabel === null ? "primary" : "tonal"}
+            isDisabled={isStarting}
             onPress={onShowOptions}
           />
         </>

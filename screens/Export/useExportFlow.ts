@@ -16,18 +16,17 @@ export type StoppedStep = { request: ExportRequest } & (
 
 type ExportStep =
   | { name: "options" }
-  | { name: "planning" }
   | { name: "building"; request: ExportRequest }
   | { name: "done"; request: ExportRequest; output: ExportOutput }
   | StoppedStep;
 
 interface ExportFlow {
   step: ExportStep;
+  /** Outside the "building" step, it is not null while an archive is being planned. */
   progress: TaskProgress | null;
   partsConfirmation: PendingConfirmation<ArchivePart[]> | null;
   /** Asks first if an archive needs several parts. */
   startExport: (request: ExportRequest) => Promise<void>;
-  buildExport: (request: ExportRequest) => Promise<void>;
   cancelExport: () => void;
   showOptions: () => void;
 }
@@ -52,7 +51,6 @@ export function useExportFlow(): ExportFlow {
   const [step, setStep] = useState<ExportStep>({ name: "options" });
   const { progress, runTask, cancelTask } = useCancellableTask();
   const [partsConfirmation, confirmParts] = useConfirmation<ArchivePart[]>();
-  const showOptions = (): void => setStep({ name: "options" });
 
   async function buildExport(request: ExportRequest): Promise<void> {
     setStep({ name: "building", request });
@@ -68,18 +66,18 @@ export function useExportFlow(): ExportFlow {
     if (finalStep) setStep(finalStep);
   }
 
+  /** Resolves with whether to build the archive. */
+  async function confirmArchivePlan(request: ExportRequest): Promise<boolean> {
+    const outcome = await runTask(request.captureIds.length, ({ signal }) =>
+      dispatch(planArchive(request.captureIds, signal)),
+    );
+    if (outcome.status === "failed") setStep({ name: "failed", request, error: outcome.error });
+    if (outcome.status !== "completed") return false;
+    return outcome.value.length <= 1 || confirmParts(outcome.value);
+  }
+
   async function startExport(request: ExportRequest): Promise<void> {
-    if (request.type === "zip") {
-      setStep({ name: "planning" });
-      const outcome = await runTask(request.captureIds.length, ({ signal }) =>
-        dispatch(planArchive(request.captureIds, signal)),
-      );
-      showOptions();
-      if (outcome.status === "failed") return setStep({ name: "failed", request, error: outcome.error });
-      if (outcome.status !== "completed") return;
-      if (outcome.value.length > 1 && !(await confirmParts(outcome.value))) return;
-    }
-    await buildExport(request);
+    if (request.type === "pdf" || (await confirmArchivePlan(request))) await buildExport(request);
   }
 
   return {
@@ -87,8 +85,7 @@ export function useExportFlow(): ExportFlow {
     progress,
     partsConfirmation,
     startExport,
-    buildExport,
     cancelExport: cancelTask,
-    showOptions,
+    showOptions: () => setStep({ name: "options" }),
   };
 }

@@ -1,12 +1,12 @@
 import { format } from "date-fns/format";
 import { useState, type ReactElement } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { Calendar } from "react-native-paper-dates";
 
 import { AppButton } from "../../components/AppButton";
 import { BottomBar } from "../../components/BottomBar";
-import { Screen } from "../../components/Screen";
+import { FullScreenModal } from "../../components/FullScreenModal";
 import { ScreenBar } from "../../components/ScreenBar";
 import { PAPER_THEME } from "../../constants/libraryThemes";
 import { colors, typography } from "../../constants/theme";
@@ -50,34 +50,26 @@ export function DayRangePicker({ onConfirm, onClose }: DayRangePickerProps): Rea
   const dayRange = toDayRange(dates);
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={TITLE}
-      onRequestClose={onClose}
-    >
-      <Screen>
-        <ScreenBar
-          title={TITLE}
-          subtitle={dayRange ? formatDayRange(dayRange, dateFormat) : "Tap the first day, then the last"}
-          leading="close"
-          onLeadingPress={onClose}
+    <FullScreenModal title={TITLE} onClose={onClose}>
+      <ScreenBar
+        title={TITLE}
+        subtitle={dayRange ? formatDayRange(dayRange, dateFormat) : "Tap the first day, then the last"}
+        leading="close"
+        onLeadingPress={onClose}
+      />
+      <View style={styles.calendar}>
+        <ThemeProvider theme={CALENDAR_THEME}>
+          <Calendar mode="range" locale="en" {...dates} onChange={setDates} />
+        </ThemeProvider>
+      </View>
+      <BottomBar>
+        <AppButton
+          label="Show captures"
+          isDisabled={dayRange === null}
+          onPress={() => dayRange && onConfirm(dayRange)}
         />
-        <View style={styles.calendar}>
-          <ThemeProvider theme={CALENDAR_THEME}>
-            <Calendar mode="range" locale="en" {...dates} onChange={setDates} />
-          </ThemeProvider>
-        </View>
-        <BottomBar>
-          <AppButton
-            label="Show captures"
-            isDisabled={dayRange === null}
-            onPress={() => dayRange && onConfirm(dayRange)}
-          />
-        </BottomBar>
-      </Screen>
-    </Modal>
+      </BottomBar>
+    </FullScreenModal>
   );
 }
 

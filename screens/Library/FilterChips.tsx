@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "../../components/Chip";
+import { ProblemFilterChip } from "../../components/ProblemFilterChip";
 import { ProjectPickerSheet } from "../../components/ProjectPickerSheet";
 import { spacing } from "../../constants/theme";
 import type { CaptureFilter } from "../../domain/captureFilter";
@@ -60,15 +61,7 @@ export function FilterChips({ filters }: { filters: LibraryFilters }): ReactElem
         style={styles.row}
         contentContainerStyle={styles.chips}
       >
-        {isShowingProblems && (
-          <Chip
-            label="Needs a look"
-            trailing="remove"
-            isSelected
-            onPress={clearProblems}
-            style={styles.chip}
-          />
-        )}
+        {isShowingProblems && <ProblemFilterChip onClear={clearProblems} />}
         {[...activeNames, ...inactiveNames].map((name) => (
           <FilterChip
             key={name}

@@ -3,13 +3,13 @@ import { View } from "react-native";
 
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/Sheet";
+import { NO_TAG_LABEL } from "../../components/TagControl";
 import { TAG_LABELS } from "../../constants/messages";
 import type { CaptureFilter } from "../../domain/captureFilter";
-import { groupPresetsByCategory } from "../../domain/presetGroups";
+import { groupPresetsByCategory, NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectPresets } from "../../store/presetsSlice";
 import { selectProjectsById } from "../../store/projectsSlice";
-import { NO_PRESET_LABEL, NO_TAG_LABEL } from "./filterLabels";
 
 export interface FilterSheetProps {
   isVisible: boolean;

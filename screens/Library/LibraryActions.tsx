@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { AppButton } from "../../components/AppButton";
 import { AppIconButton } from "../../components/AppIconButton";
 import { OverflowMenu, type MenuItem } from "../../components/OverflowMenu";
+import { SearchToggle } from "../../components/SearchField";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { settingsChanged } from "../../store/settingsSlice";
@@ -34,11 +35,7 @@ export function LibraryActions({
 
   return (
     <>
-      <AppIconButton
-        icon={isSearchOpen ? "magnify-close" : "magnify"}
-        label={isSearchOpen ? "Close search" : "Search"}
-        onPress={onToggleSearch}
-      />
+      <SearchToggle isOpen={isSearchOpen} onPress={onToggleSearch} />
       <AppIconButton
         icon={nextLayout === "grid" ? "view-grid-outline" : "view-agenda-outline"}
         label={`Show as ${nextLayout}`}

@@ -15,11 +15,11 @@ import type { RootScreenProps } from "../../navigation/routes";
 import { selectCaptureIds } from "../../store/capturesSlice";
 import { selectLoadStatus } from "../../store/sessionSlice";
 import { selectSettings } from "../../store/settingsSlice";
+import { CaptureSearchField } from "./CaptureSearchField";
 import { FilterChips } from "./FilterChips";
 import { LibraryActions } from "./LibraryActions";
 import { MediaTabs } from "./MediaTabs";
 import { NoMatches } from "./NoMatches";
-import { SearchField } from "./SearchField";
 import { useLibraryFilters } from "./useLibraryFilters";
 
 export function LibraryScreen({ navigation }: RootScreenProps<"Library">): ReactElement {
@@ -87,7 +87,7 @@ export function LibraryScreen({ navigation }: RootScreenProps<"Library">): React
           )
         }
       >
-        {hasCaptures && query !== null && <SearchField query={query} onChange={setQuery} />}
+        {hasCaptures && query !== null && <CaptureSearchField query={query} onChange={setQuery} />}
         {hasCaptures && (
           <MediaTabs selectedKind={filter.kind} onSelect={(kind) => filters.changeFilter({ kind })} />
         )}

@@ -1,6 +1,8 @@
+import { NO_TAG_LABEL } from "../../components/TagControl";
 import { TAG_LABELS } from "../../constants/messages";
 import type { CaptureFilter } from "../../domain/captureFilter";
 import { formatDayRange, listQuickRanges, type DayRange } from "../../domain/dayRanges";
+import { NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { selectPresetById } from "../../store/presetsSlice";
 import { selectProjectById } from "../../store/projectsSlice";
@@ -9,9 +11,6 @@ import type { RootState } from "../../store/types";
 
 /** The criteria that have a chip. The media type has tabs instead. */
 export type ChipName = Exclude<keyof CaptureFilter, "kind">;
-
-export const NO_PRESET_LABEL = "No preset";
-export const NO_TAG_LABEL = "No tag";
 
 function selectDayRangeLabel(state: RootState, range: DayRange, today: string): string {
   const quickRange = listQuickRanges(today).find(

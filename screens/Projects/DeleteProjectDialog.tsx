@@ -6,6 +6,7 @@ import { AppButton } from "../../components/AppButton";
 import { AppDialog } from "../../components/AppDialog";
 import { Card } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
+import { MessageDialog } from "../../components/MessageDialog";
 import { Notice } from "../../components/Notice";
 import { ProgressDialog } from "../../components/ProgressDialog";
 import { formatCount } from "../../domain/text";
@@ -71,14 +72,12 @@ export function DeleteProjectDialog({ project, onClose, onDeleted }: DeleteProje
   if (hasFailed) {
     const remainder = captureCount > 0 ? `, with ${formatCount(captureCount, "capture")}` : "";
     return (
-      <AppDialog
-        isVisible
+      <MessageDialog
         icon="delete-alert-outline"
         tone="error"
         title="Couldn’t delete the project"
         message={`The phone didn’t allow the change. The project is still here${remainder}, so you can try again.`}
-        onDismiss={onClose}
-        actions={<AppButton label="Close" onPress={onClose} />}
+        onClose={onClose}
       />
     );
   }

@@ -7,11 +7,10 @@ import { BottomBar } from "../../components/BottomBar";
 import { CaptureList } from "../../components/CaptureList/CaptureList";
 import { CaptureSelectionActions } from "../../components/CaptureSelectionBar/CaptureSelectionActions";
 import { CaptureSelectionBar } from "../../components/CaptureSelectionBar/CaptureSelectionBar";
-import { Chip } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { type MenuItem, OverflowMenu } from "../../components/OverflowMenu";
-import { PairList } from "../../components/PairList";
+import { ProblemFilterChip } from "../../components/ProblemFilterChip";
 import { Screen } from "../../components/Screen";
 import { VerificationDialogs } from "../../components/VerificationDialogs";
 import { spacing } from "../../constants/theme";
@@ -29,6 +28,7 @@ import { selectLoadStatus } from "../../store/sessionSlice";
 import type { RootState } from "../../store/types";
 import type { Project } from "../../types/records";
 import { DeleteProjectDialog } from "./DeleteProjectDialog";
+import { PairList } from "./PairList";
 import { ProjectActionTiles } from "./ProjectActionTiles";
 import { ProjectBanner } from "./ProjectBanner";
 import { useProjectArchiving } from "./useProjectArchiving";
@@ -71,7 +71,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
       label: "Select captures",
       icon: "checkbox-marked-circle-outline",
       isDisabled: !hasCaptures,
-      onPress: () => selection.start(),
+      onPress: selection.start,
     },
   ];
   if (project) {
@@ -92,7 +92,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<"Proj
 
   const header = problemFilter.isActive ? (
     <View style={styles.chips}>
-      <Chip label="Needs a look" trailing="remove" isSelected onPress={problemFilter.clear} />
+      <ProblemFilterChip onClear={problemFilter.clear} />
     </View>
   ) : (
     <View style={styles.header}>

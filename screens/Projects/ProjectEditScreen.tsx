@@ -42,6 +42,10 @@ export function ProjectEditScreen({ navigation, route }: RootScreenProps<"Projec
     setValues((currentValues) => ({ ...currentValues, ...change }));
   }
 
+  function getPreviousRouteName(): string | undefined {
+    return navigation.getState().routes.at(-2)?.name;
+  }
+
   function submitForm(): void {
     const invalidInputRef =
       (errors.name && nameRef) || (errors.client && clientRef) || (errors.siteAddress && siteAddressRef);
@@ -55,8 +59,9 @@ export function ProjectEditScreen({ navigation, route }: RootScreenProps<"Projec
     const { id: projectId } = dispatch(saveProject(values, project?.id));
     if (route.params.activatesProject) dispatch(activateProject(projectId));
     discardGuard.allowLeaving();
-    if (project || route.params.activatesProject) navigation.goBack();
-    else navigation.replace("ProjectDetail", { projectId });
+    // A project that was created from a picker returns to that picker's screen.
+    if (!project && getPreviousRouteName() === "Projects") navigation.replace("ProjectDetail", { projectId });
+    else navigation.goBack();
   }
 
   function askToDelete(): void {
@@ -65,10 +70,9 @@ export function ProjectEditScreen({ navigation, route }: RootScreenProps<"Projec
   }
 
   function leaveDeletedProject(): void {
-    const isAboveDetail = navigation.getState().routes.at(-2)?.name === "ProjectDetail";
     setIsDeleting(false);
     discardGuard.allowLeaving();
-    navigation.pop(isAboveDetail ? 2 : 1);
+    navigation.pop(getPreviousRouteName() === "ProjectDetail" ? 2 : 1);
   }
 
   return (

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
-import { AppIconButton } from "../../components/AppIconButton";
 import { BottomBar } from "../../components/BottomBar";
 import { Card } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
@@ -10,7 +9,7 @@ import { ListRow } from "../../components/ListRow";
 import { ListSkeleton } from "../../components/ListSkeleton";
 import { Screen } from "../../components/Screen";
 import { ScreenBar } from "../../components/ScreenBar";
-import { TextField } from "../../components/TextField";
+import { SearchField, SearchToggle } from "../../components/SearchField";
 import { spacing } from "../../constants/theme";
 import { NO_PROJECT_LABEL, searchProjects } from "../../domain/projects";
 import { formatCount } from "../../domain/text";
@@ -69,7 +68,7 @@ export function ProjectsScreen({ navigation }: RootScreenProps<"Projects">): Rea
         icon="magnify"
         title="No projects match"
         message={`No name, client or address contains “${query}”.`}
-        action={{ label: "Clear search", onPress: () => setSearchText("") }}
+        action={{ label: "Show all projects", onPress: () => setSearchText(null) }}
       />
     );
 
@@ -79,24 +78,17 @@ export function ProjectsScreen({ navigation }: RootScreenProps<"Projects">): Rea
         title="Projects"
         actions={
           (projects.length > 0 || isSearchOpen) && (
-            <AppIconButton
-              icon={isSearchOpen ? "close" : "magnify"}
-              label={isSearchOpen ? "Close search" : "Search"}
-              onPress={() => setSearchText(isSearchOpen ? null : "")}
-            />
+            <SearchToggle isOpen={isSearchOpen} onPress={() => setSearchText(isSearchOpen ? null : "")} />
           )
         }
       >
         {isSearchOpen && (
-          <TextField
+          <SearchField
             label="Search projects"
-            isLabelHidden
-            placeholder="Search by name, client or address"
-            value={searchText}
+            placeholder="Name, client or address"
+            query={searchText}
             autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            onChangeText={setSearchText}
+            onChange={setSearchText}
             style={styles.searchField}
           />
         )}

@@ -16,6 +16,7 @@ import {
   validateFieldDraft,
 } from "../../domain/workFieldDrafts";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { selectLocale } from "../../store/sessionSlice";
 import type { WorkFieldDef } from "../../types/records";
 import { ChoiceListEditor } from "./ChoiceListEditor";
@@ -50,7 +51,8 @@ export function WorkFieldSheet({
   const [initialDraft] = useState(() => createFieldDraft(field, decimalSeparator));
   const [draft, setDraft] = useState(initialDraft);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const { requestClose, dialogProps } = useDiscardConfirmation(hasChanges, onClose);
   const labelRef = useRef<TextInput>(null);
   const errors = validateFieldDraft(draft, otherFields, decimalSeparator);
   const shownErrors = showsErrors ? errors : null;
@@ -66,15 +68,10 @@ export function WorkFieldSheet({
     onSave(toWorkField(draft, key, decimalSeparator));
   }
 
-  function requestClose(): void {
-    if (JSON.stringify(draft) === JSON.stringify(initialDraft)) onClose();
-    else setIsAskingToDiscard(true);
-  }
-
   return (
     <>
       <Sheet
-        isVisible={!isAskingToDiscard}
+        isVisible={!dialogProps.isVisible}
         title={field ? "Edit field" : "New field"}
         onDismiss={requestClose}
         footer={
@@ -122,11 +119,7 @@ export function WorkFieldSheet({
           />
         )}
       </Sheet>
-      <DiscardDialog
-        isVisible={isAskingToDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsAskingToDiscard(false)}
-      />
+      <DiscardDialog {...dialogProps} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Provider as StoreProvider } from "react-redux";
 
 import { DeleteCapturesDialog } from "../../components/DeleteCapturesDialog";
 import { ToastProvider } from "../../components/ToastProvider";
+import { DeviceServicesContext } from "../../hooks/useDeviceServices";
 import { selectCaptureIds } from "../../store/capturesSlice";
 import { pairSaved, selectPairs } from "../../store/pairsSlice";
 import { buildPair } from "../support/builders";
@@ -20,13 +21,15 @@ async function renderDialog() {
   const onClose = jest.fn();
   const onDeleted = jest.fn();
   render(
-    <StoreProvider store={store}>
-      <PaperProvider>
-        <ToastProvider>
-          <DeleteCapturesDialog captureIds={captureIds} onClose={onClose} onDeleted={onDeleted} />
-        </ToastProvider>
-      </PaperProvider>
-    </StoreProvider>,
+    <DeviceServicesContext value={device}>
+      <StoreProvider store={store}>
+        <PaperProvider>
+          <ToastProvider>
+            <DeleteCapturesDialog captureIds={captureIds} onClose={onClose} onDeleted={onDeleted} />
+          </ToastProvider>
+        </PaperProvider>
+      </StoreProvider>
+    </DeviceServicesContext>,
   );
   await act(flushPromises);
   return { device, store, captures, captureIds, onClose, onDeleted, user: userEvent.setup() };

@@ -1,17 +1,22 @@
 import { act, renderHook } from "@testing-library/react-native";
 
 import { useCancellableTask } from "../../hooks/useCancellableTask";
+import { DeviceServicesContext } from "../../hooks/useDeviceServices";
 import { createDeferred } from "../support/deferred";
+import { createTestDevice } from "../support/testDevice";
 
 function startPendingTask() {
-  const hook = renderHook(useCancellableTask);
+  const device = createTestDevice();
+  const hook = renderHook(useCancellableTask, {
+    wrapper: ({ children }) => <DeviceServicesContext value={device}>{children}</DeviceServicesContext>,
+  });
   const completion = createDeferred<string>();
   const task = jest.fn((_options) => completion.promise);
   let outcome;
   act(() => {
     outcome = hook.result.current.runTask(1000, task);
   });
-  return { ...hook, completion, outcome, options: task.mock.calls[0][0] };
+  return { ...hook, device, completion, outcome, options: task.mock.calls[0][0] };
 }
 
 test("ignores a second start while a task is running", async () => {
@@ -20,6 +25,15 @@ test("ignores a second start while a task is running", async () => {
 
   expect(await result.current.runTask(1, secondTask)).toEqual({ status: "ignored" });
   expect(secondTask).not.toHaveBeenCalled();
+});
+
+test("keeps the screen awake until the task ends", async () => {
+  const { device, completion } = startPendingTask();
+  expect(device.keepAwake.isActive()).toBe(true);
+
+  await act(async () => completion.resolve("done"));
+
+  expect(device.keepAwake.isActive()).toBe(false);
 });
 
 test("returns the partial value of a cancelled task", async () => {

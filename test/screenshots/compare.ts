@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { waitForDialog } from "../e2e/support/browsingActions";
 import { getButton, openCaptureDetail } from "../e2e/support/captureDetailActions";
 import { deleteOriginal } from "../e2e/support/previewActions";
 import type { ScreenState } from "./harness/screenStates";
@@ -18,11 +19,23 @@ async function openProjectCompare(page: Page, rowName: RegExp) {
   await getButton(page, "Compare").click();
 }
 
+async function openPairSheet(page: Page) {
+  await openKitchenPair(page);
+  await getButton(page, "Edit pair").click();
+  await getButton(page, "Delete pair").waitFor();
+}
+
+async function exportWithMissingFile(page: Page) {
+  await deleteOriginal(page, await openKitchenPair(page));
+  await getButton(page, "Export image").click();
+  await waitForDialog(page, "Couldn’t create the image");
+}
+
 export const screenStates: ScreenState[] = [
   { name: "slider", steps: openKitchenPair },
   {
     name: "side-by-side",
-    steps: async (page) => {
+    async steps(page) {
       await openProjectCompare(page, /^Back Deck, /);
       await page.getByRole("radio", { name: "Side by side" }).click();
       await getButton(page, "Open the Before photo").waitFor();
@@ -30,33 +43,43 @@ export const screenStates: ScreenState[] = [
   },
   {
     name: "picker",
-    steps: async (page) => {
+    async steps(page) {
       await openKitchenPair(page);
       await page.getByRole("button", { name: /^Before photo, / }).click();
       await page.getByText("Tagged Before").waitFor();
     },
   },
+  { name: "edit-pair", steps: openPairSheet },
   {
-    name: "edit-pair",
-    steps: async (page) => {
-      await openKitchenPair(page);
-      await getButton(page, "Edit pair").click();
-      await getButton(page, "Delete pair").waitFor();
+    name: "delete-pair",
+    async steps(page) {
+      await openPairSheet(page);
+      await getButton(page, "Delete pair").click();
+      await waitForDialog(page, "Delete this pair?");
+    },
+  },
+  {
+    name: "one-side",
+    async steps(page) {
+      await openCaptureDetail(page, /^Photo, .*Brick to match/);
+      await getButton(page, "Before/After").click();
+      await page.getByRole("button", { name: /^Compare, / }).click();
+      await page.getByRole("button", { name: /^After photo, / }).waitFor();
     },
   },
   {
     name: "image-ready",
-    steps: async (page) => {
+    async steps(page) {
       await openProjectCompare(page, /^Back Deck, /);
       await getButton(page, "Export image").click();
       await page.getByRole("heading", { name: "Your image is ready" }).waitFor();
     },
   },
+  { name: "image-failed", steps: exportWithMissingFile },
   {
     name: "missing-file",
-    steps: async (page) => {
-      await deleteOriginal(page, await openKitchenPair(page));
-      await getButton(page, "Export image").click();
+    async steps(page) {
+      await exportWithMissingFile(page);
       await getButton(page, "Close").click();
       await page.getByText(/^The After photo’s file is missing/).waitFor();
     },
@@ -64,7 +87,7 @@ export const screenStates: ScreenState[] = [
   {
     name: "one-photo",
     scenario: "empty",
-    steps: async (page) => {
+    async steps(page) {
       await getButton(page, "Take photo").click();
       await getButton(page, "Skip").click();
       await openProjectCompare(page, /^No project/);

@@ -1,8 +1,17 @@
 import type { Page } from "@playwright/test";
 
+import {
+  chooseMenuItem,
+  corruptNewestPhotos,
+  getTodaysFileName,
+  openTimeline,
+  selectNewestCaptures,
+  waitForDialog,
+  waitForThumbnails,
+} from "../e2e/support/browsingActions";
 import { getButton } from "../e2e/support/captureDetailActions";
 import { createExport, openExport, openKitchenProject } from "../e2e/support/exportActions";
-import { deleteOriginal, replaceFileBytes } from "../e2e/support/previewActions";
+import { deleteOriginal } from "../e2e/support/previewActions";
 import type { ScreenState } from "./harness/screenStates";
 
 async function openReportOptions(page: Page) {
@@ -18,6 +27,25 @@ async function startPendingReport(page: Page) {
   await page.getByText("Finishing the PDF…").waitFor({ timeout: 60_000 });
 }
 
+async function openOptionsAfterArchive(page: Page) {
+  await openKitchenProject(page);
+  await createExport(page, "ZIP");
+  await getButton(page, "Close").click();
+  await openExport(page, "ZIP");
+  await page.getByText("Recent exports").waitFor();
+}
+
+async function openRecentExport(page: Page) {
+  await openOptionsAfterArchive(page);
+  await page.getByRole("button", { name: /^Kitchen-Remodel_\d+\.zip, / }).click();
+  await getButton(page, "Delete export").waitFor();
+}
+
+async function createReportUntil(page: Page, heading: string) {
+  await getButton(page, "Create PDF").click();
+  await page.getByRole("heading", { name: heading }).waitFor({ timeout: 60_000 });
+}
+
 export const screenStates: ScreenState[] = [
   { name: "options", steps: openReportOptions },
   { name: "progress", steps: startPendingReport },
@@ -31,21 +59,19 @@ export const screenStates: ScreenState[] = [
   {
     name: "archive-with-problems",
     async steps(page) {
-      const today = await page.evaluate(() => new Date().toLocaleDateString("sv").replaceAll("-", ""));
-      await deleteOriginal(page, `${today}_Kitchen-Remodel_2.jpg`);
-      await replaceFileBytes(page, `${today}_Kitchen-Remodel_3.jpg`);
+      await corruptNewestPhotos(page);
       await openKitchenProject(page);
       await createExport(page, "ZIP");
     },
   },
+  { name: "archive-options", steps: openOptionsAfterArchive },
+  { name: "recent-actions", steps: openRecentExport },
   {
-    name: "archive-options",
+    name: "delete-recent",
     async steps(page) {
-      await openKitchenProject(page);
-      await createExport(page, "ZIP");
-      await getButton(page, "Close").click();
-      await openExport(page, "ZIP");
-      await page.getByText("Recent exports").waitFor();
+      await openRecentExport(page);
+      await getButton(page, "Delete export").click();
+      await waitForDialog(page, "Delete this archive?");
     },
   },
   {
@@ -54,6 +80,60 @@ export const screenStates: ScreenState[] = [
       await startPendingReport(page);
       await getButton(page, "Cancel").click();
       await page.getByText("Export canceled").waitFor();
+    },
+  },
+  {
+    name: "leaving",
+    async steps(page) {
+      await startPendingReport(page);
+      await getButton(page, "Close").click();
+      await waitForDialog(page, "Stop this export?");
+    },
+  },
+  {
+    name: "choose-captures",
+    async steps(page) {
+      await openReportOptions(page);
+      await page.getByRole("button", { name: /selected · Change$/ }).click();
+      await getButton(page, "Deselect all").waitFor();
+      await waitForThumbnails(page);
+    },
+  },
+  {
+    name: "photo-limit",
+    scenario: "large-library",
+    async steps(page) {
+      await openReportOptions(page);
+      await createReportUntil(page, "Too many photos for one report");
+    },
+  },
+  {
+    name: "failed",
+    async steps(page) {
+      await page.route("**/print", (route) => route.abort());
+      await openReportOptions(page);
+      await createReportUntil(page, "Couldn’t create the report");
+    },
+  },
+  {
+    name: "not-enough-storage",
+    scenario: "storage-full",
+    async steps(page) {
+      await openTimeline(page);
+      await chooseMenuItem(page, "Select");
+      await getButton(page, "Select all").click();
+      await getButton(page, "Export").click();
+      await createReportUntil(page, "Not enough storage");
+    },
+  },
+  {
+    name: "every-file-missing",
+    async steps(page) {
+      await deleteOriginal(page, await getTodaysFileName(page, 3));
+      await openTimeline(page);
+      await selectNewestCaptures(page, 1);
+      await getButton(page, "Export").click();
+      await createReportUntil(page, "No files to export");
     },
   },
 ];

@@ -1,27 +1,32 @@
 import type { Page } from "@playwright/test";
 
+import {
+  chooseMenuItem,
+  corruptNewestPhotos,
+  openTimeline,
+  selectNewestCaptures,
+  waitForDialog,
+  waitForThumbnails,
+} from "../e2e/support/browsingActions";
 import { getButton } from "../e2e/support/captureDetailActions";
-import { getCaptureItems, openLibrary, pressCalendarDay } from "../e2e/support/libraryActions";
-import { deleteOriginal, replaceFileBytes } from "../e2e/support/previewActions";
-import { expect } from "../e2e/support/previewTest";
+import { openLibrary, pressCalendarDay } from "../e2e/support/libraryActions";
 import type { ScreenState } from "./harness/screenStates";
 
-async function openTimeline(page: Page) {
-  await openLibrary(page);
-  await page.getByRole("heading", { name: "Today" }).waitFor();
-  await expect(page.getByTestId("thumbnail-loading")).toHaveCount(0);
-}
-
-async function chooseMenuItem(page: Page, name: string) {
-  await getButton(page, "More options").click();
-  await page.getByRole("menuitem", { name }).click();
+async function openFilterSheet(page: Page, chipName: string, sheetTitle: string) {
+  await openTimeline(page);
+  await getButton(page, chipName).click();
+  await waitForDialog(page, sheetTitle);
 }
 
 async function selectTwoCaptures(page: Page) {
-  await getButton(page, "Select").click();
-  await getCaptureItems(page).nth(0).click();
-  await getCaptureItems(page).nth(1).click();
-  await page.getByRole("heading", { name: "2 selected" }).waitFor();
+  await openTimeline(page);
+  await selectNewestCaptures(page, 2);
+}
+
+async function openBulkEdit(page: Page) {
+  await selectTwoCaptures(page);
+  await chooseMenuItem(page, "Edit details");
+  await getButton(page, "Save details").waitFor();
 }
 
 async function searchFor(page: Page, query: string) {
@@ -31,10 +36,8 @@ async function searchFor(page: Page, query: string) {
 }
 
 async function verifyAllWithProblems(page: Page) {
-  const today = await page.evaluate(() => new Date().toLocaleDateString("sv").replaceAll("-", ""));
   await openTimeline(page);
-  await replaceFileBytes(page, `${today}_Kitchen-Remodel_3.jpg`);
-  await deleteOriginal(page, `${today}_Kitchen-Remodel_2.jpg`);
+  await corruptNewestPhotos(page);
   await chooseMenuItem(page, "Verify all");
   await getButton(page, "Show these 2").waitFor();
 }
@@ -58,7 +61,7 @@ export const screenStates: ScreenState[] = [
       await verifyAllWithProblems(page);
       await getButton(page, "Close").click();
       await getButton(page, "Show as grid").click();
-      await expect(page.getByTestId("thumbnail-loading")).toHaveCount(0);
+      await waitForThumbnails(page);
     },
   },
   {
@@ -68,23 +71,56 @@ export const screenStates: ScreenState[] = [
       await getButton(page, "Project").click();
       await page.getByRole("radio", { name: /^Kitchen Remodel/ }).click();
       await page.getByRole("dialog").waitFor({ state: "detached" });
-      await selectTwoCaptures(page);
+      await selectNewestCaptures(page, 2);
     },
   },
   {
-    name: "bulk-edit",
+    name: "selection-menu",
     async steps(page) {
-      await openTimeline(page);
       await selectTwoCaptures(page);
-      await chooseMenuItem(page, "Edit details");
-      await getButton(page, "Save details").waitFor();
+      await getButton(page, "More options").click();
+      await page.getByRole("menuitem", { name: "Compare two photos" }).waitFor();
+    },
+  },
+  { name: "bulk-edit", steps: openBulkEdit },
+  {
+    name: "bulk-erase",
+    async steps(page) {
+      await openBulkEdit(page);
+      await page.getByRole("checkbox", { name: "Erase Note" }).click();
+    },
+  },
+  {
+    name: "assign",
+    async steps(page) {
+      await selectTwoCaptures(page);
+      await getButton(page, "Assign").click();
+      await waitForDialog(page, "Choose a project");
+    },
+  },
+  {
+    name: "delete",
+    async steps(page) {
+      await selectTwoCaptures(page);
+      await getButton(page, "Delete").click();
+      await waitForDialog(page, /^Delete 2 captures/);
+    },
+  },
+  { name: "project-filter", steps: (page) => openFilterSheet(page, "Project", "Choose a project") },
+  { name: "preset-filter", steps: (page) => openFilterSheet(page, "Preset", "Filter by preset") },
+  { name: "tag-filter", steps: (page) => openFilterSheet(page, "Before/After", "Filter by tag") },
+  { name: "date-filter", steps: (page) => openFilterSheet(page, "Dates", "Filter by date") },
+  {
+    name: "search",
+    async steps(page) {
+      await searchFor(page, "sink");
+      await getButton(page, "Clear search").waitFor();
     },
   },
   {
     name: "calendar",
     async steps(page) {
-      await openTimeline(page);
-      await getButton(page, "Dates").click();
+      await openFilterSheet(page, "Dates", "Filter by date");
       await getButton(page, "Choose on a calendar").click();
       await pressCalendarDay(page, 0);
     },

@@ -25,19 +25,36 @@ test("saves the image to the photo library", async () => {
   expect(device.mediaLibrary.savedFiles).toMatchObject([{ name: "20270108_Before-After.jpg" }]);
 });
 
-test("warns about a changed original, and continues only when confirmed", async () => {
-  const { device, user, before } = await setUpCompare();
-  device.fileStore.replaceBytes(before.fileUri, await createJpeg({ color: "#00FF00" }));
+describe("a changed original", () => {
+  async function exportUntilWarning() {
+    const compare = await setUpCompare();
+    compare.device.fileStore.replaceBytes(compare.before.fileUri, await createJpeg({ color: "#00FF00" }));
+    await exportImage(compare.user, "1 file has changed");
+    return compare;
+  }
 
-  await exportImage(user, "1 file has changed");
+  test("is named in a warning with the disclaimer", async () => {
+    const { before } = await exportUntilWarning();
 
-  expect(screen.getByText(before.fileName)).toBeOnTheScreen();
-  expect(screen.getByText(DISCLAIMER_PATTERN)).toBeOnTheScreen();
-  await pressButton(user, "Cancel");
-  expect(device.fileStore.listFileUris().filter((uri) => uri.includes("Before-After"))).toEqual([]);
-  await exportImage(user, "1 file has changed");
-  await pressButton(user, "Export anyway");
-  expect(await findExportResult()).toBeOnTheScreen();
+    expect(screen.getByText(before.fileName)).toBeOnTheScreen();
+    expect(screen.getByText(DISCLAIMER_PATTERN)).toBeOnTheScreen();
+  });
+
+  test("is not exported after Cancel", async () => {
+    const { device, user } = await exportUntilWarning();
+
+    await pressButton(user, "Cancel");
+
+    expect(device.fileStore.listFileUris().filter((uri) => uri.includes("Before-After"))).toEqual([]);
+  });
+
+  test("is exported after Export anyway", async () => {
+    const { user } = await exportUntilWarning();
+
+    await pressButton(user, "Export anyway");
+
+    expect(await findExportResult()).toBeOnTheScreen();
+  });
 });
 
 test("refuses an original that has disappeared, and names it", async () => {

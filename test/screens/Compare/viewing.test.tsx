@@ -63,20 +63,35 @@ describe("choosing photos", () => {
     expect(getButton("After photo, Jan 6, 2027, 8:20 AM")).toBeOnTheScreen();
   });
 
-  test("the picker offers tagged photos first, and neither videos nor the opposite photo", async () => {
+  async function openBeforePicker() {
     const { device } = await setUpTaggedPhotos([
       { takenAt: "2027-01-05T11:00:00.000-08:00", kind: "video" },
       { takenAt: "2027-01-05T10:00:00.000-08:00" },
       { takenAt: "2027-01-05T09:00:00.000-08:00", tag: "before" },
     ]);
     const user = await renderCompare(device);
-
     await pressButton(user, BEFORE_SLOT_NAME);
+    await screen.findByText("Tagged Before");
+    return user;
+  }
 
-    expect(await screen.findByText("Tagged Before")).toBeOnTheScreen();
+  test("the picker offers tagged photos first", async () => {
+    await openBeforePicker();
+
     expect(getCaptureRows()[1]).toHaveAccessibleName(/9:00 AM/);
+  });
+
+  test("the picker offers neither videos nor the opposite photo", async () => {
+    await openBeforePicker();
+
     expect(screen.queryByRole("button", { name: /^(Video, |Photo, .*2:15 PM)/ })).toBeNull();
+  });
+
+  test("a picked photo replaces only its own side", async () => {
+    const user = await openBeforePicker();
+
     await user.press(getButton(/^Photo, .*10:00 AM/));
+
     expect(getButton("Before photo, Jan 5, 2027, 10:00 AM")).toBeOnTheScreen();
     expect(getButton(AFTER_SLOT_NAME)).toBeOnTheScreen();
   });

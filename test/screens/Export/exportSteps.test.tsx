@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { capturesAdded } from "../../../store/capturesSlice";
-import { buildCapture } from "../../support/builders";
+import { buildCapture, buildFix } from "../../support/builders";
 import { DISCLAIMER_PATTERN } from "../../support/captureDetailActions";
 import { createDeferred } from "../../support/deferred";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { listExportUris, reportOriginalSize, setUpExportProject } from "../../support/exportSetup";
 import { flushPromises } from "../../support/flushPromises";
-import { launchStore } from "../../support/testStore";
+import { addCapture, launchStore } from "../../support/testStore";
 import { getButton, pressButton } from "../../support/userActions";
 
 /** Starts the ZIP of two photos, and keeps the second photo's hash pending. */
@@ -34,9 +34,14 @@ async function renderReportOptions(photoCount: number) {
   return renderExport(device, "PDF");
 }
 
-test("shows real progress, and keeps the screen on until the export ends", async () => {
-  const { device, resumeExport } = await startPendingExport();
+test("shows the percentage of the files that are done", async () => {
+  await startPendingExport();
+
   expect(screen.getByText("50%")).toBeOnTheScreen();
+});
+
+test("keeps the screen on until the export ends", async () => {
+  const { device, resumeExport } = await startPendingExport();
   expect(device.keepAwake.isActive()).toBe(true);
 
   resumeExport();
@@ -45,14 +50,21 @@ test("shows real progress, and keeps the screen on until the export ends", async
   expect(device.keepAwake.isActive()).toBe(false);
 });
 
-test("Cancel leaves no file, and the export can start again", async () => {
+test("Cancel leaves no file", async () => {
   const { device, user } = await startPendingExport();
 
   await pressButton(user, "Cancel");
 
   await findHeading("Export canceled");
   expect(listExportUris(device)).toEqual([]);
+});
+
+test("a cancelled export can start again", async () => {
+  const { user } = await startPendingExport();
+  await pressButton(user, "Cancel");
+
   await pressButton(user, "Start again");
+
   expect(await findHeading("Your archive is ready")).toBeOnTheScreen();
 });
 
@@ -135,6 +147,28 @@ test("an archive of several parts does not start until the user agrees", async (
 
   expect(getButton("Create ZIP")).toBeOnTheScreen();
   expect((await launchStore(device)).getState().exportJobs).toEqual([]);
+});
+
+test("Retry asks about the parts before it starts", async () => {
+  const { device } = await setUpExportProject(3);
+  const user = await renderExport(device, "ZIP");
+  device.fileStore.setFreeSpaceBytes(1000);
+  await pressButton(user, "Create ZIP");
+  await findHeading("Not enough storage");
+  reportOriginalSize(device, 1.5e9);
+
+  await pressButton(user, "Retry");
+
+  expect(await findHeading("This archive needs 2 parts")).toBeOnTheScreen();
+});
+
+test("the archive's options say that it lists locations, whatever the stamp shows", async () => {
+  const { device, store, project } = await setUpExportProject(0);
+  await addCapture(store, device, { projectId: project.id, location: buildFix() });
+
+  await renderExport(device, "ZIP");
+
+  expect(screen.getByText(/^The archive lists where each capture was taken/)).toBeOnTheScreen();
 });
 
 test("Change narrows the export to the chosen captures", async () => {

@@ -13,18 +13,28 @@ async function createPdf(user, device) {
   return device.printer.jobs[0];
 }
 
-test("prints the cover details, and remembers the company and the author", async () => {
+async function enterCoverDetails() {
   const { device } = await setUpExportProject(1);
   const user = await renderExport(device, "PDF");
-
   await pressButton(user, /^Kitchen Remodel, Add the client/);
   await user.paste(await screen.findByLabelText("Client"), "Ana Reyes");
   await user.paste(screen.getByLabelText("Your company"), "Ortiz Electric ");
   await user.paste(screen.getByLabelText("Prepared by"), "Dana Ortiz");
   await pressButton(user, "Done");
+  return { device, user };
+}
+
+test("prints the cover details", async () => {
+  const { device, user } = await enterCoverDetails();
+
   const { html } = await createPdf(user, device);
 
   expect(extractHtmlText(html)).toMatch(/Ortiz Electric .* Client Ana Reyes Prepared by Dana Ortiz/);
+});
+
+test("remembers the company and the author", async () => {
+  const { device } = await enterCoverDetails();
+
   expect((await launchStore(device)).getState().settings).toMatchObject({
     reportCompany: "Ortiz Electric",
     reportPreparedBy: "Dana Ortiz",

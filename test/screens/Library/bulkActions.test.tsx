@@ -3,25 +3,16 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { pairSaved } from "../../../store/pairsSlice";
 import { projectSaved } from "../../../store/projectsSlice";
 import type { CaptureDraft } from "../../../types/records";
-import { buildPair, buildProject, buildWorkField } from "../../support/builders";
+import { buildPair, buildProject } from "../../support/builders";
 import { readStoredCaptures } from "../../support/cameraActions";
 import { chooseMenuItem, getListedTimes, openLibraryWith } from "../../support/libraryActions";
 import { computeSha256 } from "../../support/sha256";
-import { pressBack } from "../../support/systemEvents";
-
-const PROJECT = buildProject({
-  workFields: [buildWorkField(), buildWorkField({ key: "depth", label: "Depth", type: "number" })],
-});
 
 async function selectAllOf(drafts: Partial<CaptureDraft>[]) {
-  const library = await openLibraryWith(drafts, (store) => store.dispatch(projectSaved(PROJECT)));
+  const library = await openLibraryWith(drafts, (store) => store.dispatch(projectSaved(buildProject())));
   await library.startSelection();
   await library.pressButton("Select all");
   return library;
-}
-
-function buildDraft(note: string, room: string): Partial<CaptureDraft> {
-  return { projectId: PROJECT.id, note, fieldValues: { room }, fieldLabels: { room: "Room" } };
 }
 
 test("five selected files reach one share sheet under their generated names", async () => {
@@ -38,7 +29,7 @@ test("five selected files reach one share sheet under their generated names", as
   ]);
 });
 
-test("Save puts the selected files in the phone's gallery", async () => {
+test("Save puts the selected files in the media library", async () => {
   const { device, pressButton, pressControl } = await selectAllOf([{}, {}]);
 
   await pressButton("Save");
@@ -64,60 +55,16 @@ test("Assign regenerates the names and leaves the hashes unchanged", async () =>
   });
 });
 
-test("Edit details changes only the details that were changed", async () => {
-  const { device, user, pressButton, pressControl } = await selectAllOf([
-    buildDraft("One", "Hall"),
-    buildDraft("Two", "Attic"),
-  ]);
+test("a project that is created from Assign returns to the picker, which offers it", async () => {
+  const { user, pressButton, pressControl } = await selectAllOf([{}, {}]);
+  await pressButton("Assign");
+  await pressButton("New project");
+  await user.paste(await screen.findByLabelText("Name"), "Back Deck");
 
-  await chooseMenuItem(user, "Edit details");
-  await pressControl("radio", "Before");
-  await user.type(screen.getByLabelText("Depth"), "1,5");
-  await pressButton("Save details");
+  await pressButton("Save project");
+  await pressControl("radio", /^Back Deck/);
 
-  await screen.findByText("2 captures updated");
-  expect(await readStoredCaptures(device)).toMatchObject([
-    { tag: "before", note: "One", fieldValues: { room: "Hall", depth: "1.5" } },
-    { tag: "before", note: "Two", fieldValues: { room: "Attic", depth: "1.5" } },
-  ]);
-});
-
-test("typing into a detail that differs and erasing it again leaves each capture's own value", async () => {
-  const { device, user, pressButton, pressControl } = await selectAllOf([
-    buildDraft("One", "Hall"),
-    buildDraft("Two", "Attic"),
-  ]);
-  await chooseMenuItem(user, "Edit details");
-
-  for (const label of ["Room", "Note"]) await user.type(await screen.findByLabelText(label), "x{Backspace}");
-  await pressControl("radio", "After");
-  await pressButton("Save details");
-
-  await screen.findByText("2 captures updated");
-  expect(await readStoredCaptures(device)).toMatchObject([
-    buildDraft("One", "Hall"),
-    buildDraft("Two", "Attic"),
-  ]);
-});
-
-test("Edit details rejects a number that does not parse", async () => {
-  const { user, pressButton } = await selectAllOf([buildDraft("One", "Hall")]);
-  await chooseMenuItem(user, "Edit details");
-
-  await user.type(await screen.findByLabelText("Depth"), "12abc");
-  await pressButton("Save details");
-
-  expect(screen.getByText(/^Enter a number/)).toBeOnTheScreen();
-});
-
-test("Back asks before it discards an edit", async () => {
-  const { user } = await selectAllOf([{}, {}]);
-  await chooseMenuItem(user, "Edit details");
-  await user.type(await screen.findByLabelText("Note"), "Leak");
-
-  await pressBack();
-
-  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  expect(await screen.findByText("2 captures moved to Back Deck")).toBeOnTheScreen();
 });
 
 test("Delete warns about the pairs that go with the selection, then ends it", async () => {

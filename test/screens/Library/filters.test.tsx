@@ -72,12 +72,20 @@ test("No matches offers to clear the filters", async () => {
   expect(getCaptureRows()).toHaveLength(4);
 });
 
-test("search narrows the list as the user types, and Back closes it", async () => {
+test("search narrows the list as the user types", async () => {
   const { user, pressButton } = await setUpLibrary();
   await pressButton("Search");
 
   await user.type(screen.getByLabelText("Search captures"), "KITCHEN facade");
+
   expect(getListedTimes()).toEqual(["9:02"]);
+});
+
+test("Back closes the search before it leaves the Library", async () => {
+  const { user, pressButton } = await setUpLibrary();
+  await pressButton("Search");
+  await user.paste(screen.getByLabelText("Search captures"), "facade");
+
   await pressBack();
 
   expect(getCaptureRows()).toHaveLength(4);
@@ -108,7 +116,7 @@ test("showing the problems of Verify all removes the filters that would hide the
   expect(getListedTimes()).toEqual(["9:01"]);
 });
 
-test("the grid is remembered after a relaunch, and its tiles show their marks", async () => {
+test("the grid is remembered after a relaunch", async () => {
   const { device, pressButton } = await setUpLibrary();
   await pressButton("Show as grid");
 
@@ -116,6 +124,13 @@ test("the grid is remembered after a relaunch, and its tiles show their marks", 
   await pressButton("Library");
 
   expect(await screen.findByRole("button", { name: "Show as timeline" })).toBeOnTheScreen();
+});
+
+test("a grid tile shows its tag or its duration", async () => {
+  const { pressButton } = await setUpLibrary();
+
+  await pressButton("Show as grid");
+
   expect(within(screen.getByRole("button", { name: /^Photo, 9:02/ })).getByText("Before")).toBeOnTheScreen();
   expect(within(screen.getByRole("button", { name: /^Video/ })).getByText(/^0:\d\d$/)).toBeOnTheScreen();
 });

@@ -30,15 +30,24 @@ test("an archived project is not offered, and the picker says so", async () => {
   expect(screen.getByText(/^1 archived project not shown/)).toBeOnTheScreen();
 });
 
-test("a project beyond the first rows is found by search and by Show more", async () => {
-  const user = await renderPicker(Array.from({ length: 21 }, (_, index) => ({ name: `Lot ${index + 1}` })));
+describe("with more projects than the first batch of rows", () => {
+  const PROJECTS = Array.from({ length: 21 }, (_, index) => ({ name: `Lot ${index + 1}` }));
   const queryLastProject = () => screen.queryByRole("radio", { name: /^Lot 21, / });
-  expect(queryLastProject()).not.toBeOnTheScreen();
 
-  await user.paste(screen.getByLabelText("Search projects"), "lot 21");
-  expect(queryLastProject()).toBeOnTheScreen();
+  test("search finds the last one", async () => {
+    const user = await renderPicker(PROJECTS);
 
-  await user.clear(screen.getByLabelText("Search projects"));
-  await pressButton(user, "Show more projects");
-  expect(queryLastProject()).toBeOnTheScreen();
+    await user.paste(screen.getByLabelText("Search projects"), "lot 21");
+
+    expect(queryLastProject()).toBeOnTheScreen();
+  });
+
+  test("Show more lists the last one", async () => {
+    const user = await renderPicker(PROJECTS);
+    expect(queryLastProject()).not.toBeOnTheScreen();
+
+    await pressButton(user, "Show more projects");
+
+    expect(queryLastProject()).toBeOnTheScreen();
+  });
 });

@@ -4,7 +4,7 @@ import { pairSaved } from "../../../store/pairsSlice";
 import { presetSaved } from "../../../store/presetsSlice";
 import { buildPair, buildPreset } from "../../support/builders";
 import { capturePhoto, readStoredCaptures } from "../../support/cameraActions";
-import { getCaptureRows } from "../../support/libraryActions";
+import { chooseMenuItem, getCaptureRows } from "../../support/libraryActions";
 import { readStoredProjects, renderProjects, setUpProjects } from "../../support/projectActions";
 import { addCapture } from "../../support/testStore";
 import { pressButton } from "../../support/userActions";
@@ -20,11 +20,7 @@ async function renderProjectDetail() {
   store.dispatch(pairSaved(buildPair({ projectId, beforeId: before.id, afterId: after.id })));
   const user = await renderProjects(device);
   await pressButton(user, /^Kitchen Remodel, 2 captures · Today$/);
-
-  async function pressMenuItem(name: string) {
-    await pressButton(user, "More options");
-    await user.press(await screen.findByRole("menuitem", { name }));
-  }
+  const pressMenuItem = (name: string) => chooseMenuItem(user, name);
   return { device, user, projectId, before, pressMenuItem };
 }
 
@@ -37,17 +33,37 @@ test("names in any script are shown as typed", async () => {
   for (const name of names) expect(await screen.findByText(name)).toBeOnTheScreen();
 });
 
-test("search ignores accents, includes archived projects and says when nothing matches", async () => {
+async function searchProjects(query: string) {
   const { device } = await setUpProjects([{}, { name: "Café", archived: true }]);
   const user = await renderProjects(device);
   await pressButton(user, "Search");
+  await user.paste(screen.getByLabelText("Search projects"), query);
+  return user;
+}
 
-  await user.paste(screen.getByLabelText("Search projects"), "CAFE");
+test("search finds an archived project, ignoring case and accents", async () => {
+  await searchProjects("CAFE");
+
   expect(await screen.findByRole("button", { name: /^Café, Archived, / })).toBeOnTheScreen();
   expect(screen.queryByText("Kitchen Remodel")).not.toBeOnTheScreen();
+});
 
-  await user.paste(screen.getByLabelText("Search projects"), "roof");
-  expect(await screen.findByRole("heading", { name: "No projects match" })).toBeOnTheScreen();
+test("a search without matches leads back to the list", async () => {
+  const user = await searchProjects("roof");
+
+  await pressButton(user, "Show all projects");
+
+  expect(await screen.findByText("Kitchen Remodel")).toBeOnTheScreen();
+});
+
+test("a project that is created from the list opens, ready for photos", async () => {
+  const user = await renderProjects((await setUpProjects([])).device);
+  await pressButton(user, "New project");
+  await user.paste(await screen.findByLabelText("Name"), "Back Deck");
+
+  await pressButton(user, "Save project");
+
+  expect(await screen.findByRole("button", { name: "Take photos" })).toBeOnTheScreen();
 });
 
 test("Take photos files the next capture under the project", async () => {
@@ -61,16 +77,28 @@ test("Take photos files the next capture under the project", async () => {
   );
 });
 
-test("Verify all updates the summary and can narrow the grid to the problems", async () => {
+async function verifyWithOneMismatch() {
   const { device, user, before } = await renderProjectDetail();
   device.fileStore.replaceBytes(before.fileUri, Uint8Array.of(1, 2, 3));
-
   await pressButton(user, "Verify all");
-  await pressButton(user, "Show this one");
-  expect(getCaptureRows()).toHaveLength(1);
+  await screen.findByRole("heading", { name: "1 of 2 needs a look" });
+  return user;
+}
 
-  await pressButton(user, "Remove Needs a look");
+test("Verify all updates the banner's summary", async () => {
+  const user = await verifyWithOneMismatch();
+
+  await pressButton(user, "Close");
+
   expect(await screen.findByText("1 of 2 needs a look")).toBeOnTheScreen();
+});
+
+test("Verify all can narrow the grid to the problems", async () => {
+  const user = await verifyWithOneMismatch();
+
+  await pressButton(user, "Show this one");
+
+  expect(getCaptureRows()).toHaveLength(1);
 });
 
 test("an archived project moves to the Archived list", async () => {
@@ -96,7 +124,7 @@ test("unarchiving into a name in use is blocked with the same message", async ()
 });
 
 test("the delete question names what goes with each answer", async () => {
-  const { device, user, pressMenuItem } = await renderProjectDetail();
+  const { user, pressMenuItem } = await renderProjectDetail();
   await pressMenuItem("Delete project");
   expect(await screen.findByText(/^The project and 1 preset will be deleted/)).toBeOnTheScreen();
 
@@ -104,8 +132,15 @@ test("the delete question names what goes with each answer", async () => {
   expect(
     screen.getByText(/^The project, 2 captures, 1 Before\/After pair and 1 preset will be deleted/),
   ).toBeOnTheScreen();
+});
+
+test("deleting a project with its captures leaves none stored", async () => {
+  const { device, user, pressMenuItem } = await renderProjectDetail();
+  await pressMenuItem("Delete project");
+  await user.press(await screen.findByRole("radio", { name: /^Delete 2 captures too/ }));
 
   await pressButton(user, "Delete project");
+
   await screen.findByText("Project deleted");
   expect(await readStoredCaptures(device)).toEqual([]);
 });

@@ -1,25 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
-import { colors, radii, spacing } from "../constants/theme";
-import { UNTITLED_PAIR_LABEL } from "../domain/pairs";
-import { formatInteger } from "../domain/text";
-import { formatRelativeDay, getDay } from "../domain/timestamps";
-import { useAppSelector } from "../hooks/useAppStore";
-import { useToday } from "../hooks/useToday";
-import { selectCapturesByIds } from "../store/capturesSlice";
-import { selectProjectPairs } from "../store/pairsSlice";
-import { selectTimeFormat } from "../store/settingsSlice";
-import type { ComparePair } from "../types/records";
-import { AppButton } from "./AppButton";
-import { AppIconButton } from "./AppIconButton";
-import { AppText } from "./AppText";
-import { CaptureThumbnail } from "./CaptureThumbnail";
-import { Card } from "./Card";
-import { PairSheet } from "./PairSheet";
-import { Touchable } from "./Touchable";
+import { AppButton } from "../../components/AppButton";
+import { AppIconButton } from "../../components/AppIconButton";
+import { AppText } from "../../components/AppText";
+import { CaptureThumbnail } from "../../components/CaptureThumbnail";
+import { Card } from "../../components/Card";
+import { PairSheet } from "../../components/PairSheet";
+import { Touchable } from "../../components/Touchable";
+import { colors, radii, spacing } from "../../constants/theme";
+import { UNTITLED_PAIR_LABEL } from "../../domain/pairs";
+import { formatInteger } from "../../domain/text";
+import { formatRelativeDay, getDay } from "../../domain/timestamps";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { useToday } from "../../hooks/useToday";
+import { selectCapturesByIds } from "../../store/capturesSlice";
+import { selectProjectPairs } from "../../store/pairsSlice";
+import { selectTimeFormat } from "../../store/settingsSlice";
+import type { ComparePair } from "../../types/records";
 
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_INCREMENT = 10;
@@ -27,11 +27,10 @@ const ROW_COUNT_INCREMENT = 10;
 interface PairListProps {
   /** Null lists the pairs whose After photo has no project. */
   projectId: string | null;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A card of a project's saved pairs, newest first. Renders nothing if there are none. */
-export function PairList({ projectId, style }: PairListProps): ReactElement | null {
+export function PairList({ projectId }: PairListProps): ReactElement | null {
   const pairs = useAppSelector((state) => selectProjectPairs(state, projectId), shallowEqual);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [editedPair, setEditedPair] = useState<ComparePair | null>(null);
@@ -46,7 +45,6 @@ export function PairList({ projectId, style }: PairListProps): ReactElement | nu
         action={
           isExpanded ? { label: "Show fewer", onPress: () => setRowCount(INITIAL_ROW_COUNT) } : undefined
         }
-        style={style}
       >
         {pairs.slice(0, rowCount).map((pair) => (
           <PairRow key={pair.id} pair={pair} onEdit={() => setEditedPair(pair)} />
