@@ -19,8 +19,21 @@ const PERMISSION_METHODS: Record<PermissionName, PermissionMethods> = {
   location: { get: getForegroundPermissionsAsync, request: requestForegroundPermissionsAsync },
 };
 
+/** The permissions that were requested since the process started. */
+const requestedNames = new Set<PermissionName>();
+
 export const permissions: Permissions = {
-  getStatus: async (name) => (await PERMISSION_METHODS[name].get()).status,
-  request: async (name) => (await PERMISSION_METHODS[name].request()).status,
+  async getStatus(name) {
+    const { status, canAskAgain } = await PERMISSION_METHODS[name].get();
+    // Android ends the process when an "Only this time" grant expires, and then reports the permission as denied.
+    const isPromptDue = status === "denied" && canAskAgain && !requestedNames.has(name);
+    return isPromptDue ? "undetermined" : status;
+  },
+
+  async request(name) {
+    requestedNames.add(name);
+    return (await PERMISSION_METHODS[name].request()).status;
+  },
+
   openSystemSettings: () => Linking.openSettings(),
 };
