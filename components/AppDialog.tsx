@@ -1,16 +1,18 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
 import { colors, radii, spacing } from "../constants/theme";
 import { TONE_COLORS, type Tone } from "../constants/tones";
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useIsScreenFocused } from "../hooks/useIsScreenFocused";
 import { useModalOverlay } from "../hooks/useModalOverlay";
 import { useScreenContextBridge } from "../hooks/useScreenContextBridge";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
 export interface AppDialogProps {
+  /** The dialog is also hidden while its screen is not focused, because its buttons would ignore presses. */
   isVisible: boolean;
   title: string;
   message?: string;
@@ -35,9 +37,16 @@ export function AppDialog({
   children,
 }: AppDialogProps): ReactElement | null {
   const wrapInScreenContexts = useScreenContextBridge();
-  useAnnouncement(isVisible ? title : null);
-  useModalOverlay(isVisible);
-  if (!isVisible) return null;
+  const isShown = useIsScreenFocused() && isVisible;
+  useAnnouncement(isShown ? title : null);
+  useModalOverlay(isShown);
+
+  // The keyboard would cover the buttons, and iOS has no key that hides it.
+  useEffect(() => {
+    if (isShown) Keyboard.dismiss();
+  }, [isShown]);
+
+  if (!isShown) return null;
 
   return (
     <Portal>
@@ -80,7 +89,8 @@ const styles = StyleSheet.create({
   surface: {
     width: "100%",
     maxWidth: 400,
-    flexShrink: 1,
+    // Not flexShrink: on iOS Paper's Surface is two nested views, and only the outer one receives it.
+    maxHeight: "100%",
     borderRadius: radii.dialog,
     backgroundColor: colors.surface,
   },

@@ -1,7 +1,8 @@
 import { NavigationContainer, useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { AppButton } from "../../components/AppButton";
@@ -54,7 +55,15 @@ function renderSheet() {
   return onDismiss;
 }
 
-test("Back closes a sheet, and reports the dismissal once", async () => {
+function TestDialog({ children = null }) {
+  return (
+    <ConfirmDialog isVisible title="Title" confirmLabel="OK" onConfirm={jest.fn()} onCancel={jest.fn()}>
+      {children}
+    </ConfirmDialog>
+  );
+}
+
+test("Back dismisses a sheet once", async () => {
   const onDismiss = renderSheet();
   await screen.findByText("Add details");
 
@@ -64,14 +73,22 @@ test("Back closes a sheet, and reports the dismissal once", async () => {
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
-test("a sheet that its owner hides reports no dismissal, and can open again", async () => {
+test("a sheet that its owner hides reports no dismissal", async () => {
   const onDismiss = renderSheet();
+
+  await pressButton("Skip");
+
+  await screen.findByRole("button", { name: "Open" });
+  expect(onDismiss).not.toHaveBeenCalled();
+});
+
+test("a sheet can open again after it was hidden", async () => {
+  renderSheet();
 
   await pressButton("Skip");
   await pressButton("Open");
 
   expect(await screen.findByText("Add details")).toBeOnTheScreen();
-  expect(onDismiss).not.toHaveBeenCalled();
 });
 
 test("an open sheet hides the screen from screen readers", async () => {
@@ -88,14 +105,38 @@ test("dialog content can show a toast", async () => {
     return <AppButton label="Copy" onPress={() => showToast("Copied")} />;
   }
   renderScreen(() => (
-    <ConfirmDialog isVisible title="Title" confirmLabel="OK" onConfirm={jest.fn()} onCancel={jest.fn()}>
+    <TestDialog>
       <ToastButton />
-    </ConfirmDialog>
+    </TestDialog>
   ));
 
   await pressButton("Copy");
 
   expect(await screen.findByText("Copied")).toBeOnTheScreen();
+});
+
+test("a dialog hides the keyboard when it opens", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  renderScreen(() => <TestDialog />);
+
+  await screen.findByText("Title");
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test("a dialog is hidden while another screen covers its own", async () => {
+  renderScreen(function Home() {
+    const navigation = useNavigation();
+    return (
+      <TestDialog>
+        <AppButton label="Continue" onPress={() => navigation.navigate("Next")} />
+      </TestDialog>
+    );
+  });
+
+  await pressButton("Continue");
+
+  await waitFor(() => expect(screen.queryByText("Title")).not.toBeOnTheScreen());
 });
 
 test("a button ignores presses until its promise settles", async () => {
