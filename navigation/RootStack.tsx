@@ -6,16 +6,19 @@ import { CaptureDetailScreen } from "../screens/CaptureDetail/CaptureDetailScree
 import { CompareScreen } from "../screens/Compare/CompareScreen";
 import { ExportScreen } from "../screens/Export/ExportScreen";
 import { LibraryScreen } from "../screens/Library/LibraryScreen";
+import { PresetEditScreen } from "../screens/Presets/PresetEditScreen";
 import { ArchivedProjectsScreen } from "../screens/Projects/ArchivedProjectsScreen";
 import { ProjectDetailScreen } from "../screens/Projects/ProjectDetailScreen";
 import { ProjectEditScreen } from "../screens/Projects/ProjectEditScreen";
 import { ProjectsScreen } from "../screens/Projects/ProjectsScreen";
-import { PresetEditScreen } from "../screens/Presets/PresetEditScreen";
 import { DefaultTemplateScreen } from "../screens/Settings/DefaultTemplateScreen";
 import { SettingsScreen } from "../screens/Settings/SettingsScreen";
 import type { RootStackParamList } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** For screens with a horizontal drag: iOS 26 otherwise swipes back from anywhere, and takes the drag. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** The first screen is the home screen. Each screen draws its own `ScreenBar`. */
 export function RootStack(): ReactElement {
@@ -24,9 +27,8 @@ export function RootStack(): ReactElement {
       {/* The swipe back would compete with the opacity slider of the After photo. */}
       <Stack.Screen name="Camera" component={CameraScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Library" component={LibraryScreen} />
-      <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
-      {/* iOS 26 swipes back from anywhere by default, which would compete with the slider. */}
-      <Stack.Screen name="Compare" component={CompareScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="Compare" component={CompareScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />
       <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
       <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
