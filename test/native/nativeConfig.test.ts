@@ -92,6 +92,14 @@ describe("Android", () => {
     });
   });
 
+  test("keeps the layout left to right in every system language", () => {
+    const setting = android.strings.resources.string.find(
+      ({ $ }) => $.name === "ExpoLocalization_supportsRTL",
+    );
+
+    expect(setting._).toBe("false");
+  });
+
   test("has room in AsyncStorage for two copies of 120,000 records of 2 kB", () => {
     expect(Number(getGradleProperty("AsyncStorage_db_size_in_MB")) * 2 ** 20).toBeGreaterThan(
       2 * 120_000 * 2000,
