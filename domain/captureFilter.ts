@@ -21,10 +21,9 @@ function isInDayRange({ takenAt }: Capture, { firstDay, lastDay }: DayRange): bo
 }
 
 /** Returns the captures that meet every criterion, in their order. */
-export function filterCaptures(
-  captures: readonly Capture[],
-  { kind, projectId, presetId, tag, dayRange }: CaptureFilter,
-): Capture[] {
+export function filterCaptures(captures: readonly Capture[], filter: CaptureFilter): readonly Capture[] {
+  if (!hasCriteria(filter)) return captures;
+  const { kind, projectId, presetId, tag, dayRange } = filter;
   return captures.filter(
     (capture) =>
       (kind === undefined || capture.kind === kind) &&

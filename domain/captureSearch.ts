@@ -25,17 +25,18 @@ export function createCaptureSearch(projects: readonly Project[], presets: reado
   const namesById = new Map<string | null, string>(
     [...projects, ...presets].map(({ id, name }) => [id, normalizeText(name)]),
   );
-  const textsByCapture = new WeakMap<Capture, string>();
+  // A plain object, because a Map or WeakMap lookup takes three times as long on Hermes.
+  const cacheById: Record<string, { capture: Capture; text: string }> = {};
 
   function getSearchText(capture: Capture): string {
-    const cachedText = textsByCapture.get(capture);
-    if (cachedText !== undefined) return cachedText;
+    const cached = cacheById[capture.id];
+    if (cached?.capture === capture) return cached.text;
     const { note, fieldValues, projectId, presetId, presetName, fileName } = capture;
     const typedText = normalizeText([note, ...Object.values(fieldValues)].join(" "));
     const presetText = namesById.get(presetId) ?? normalizeText(presetName ?? "");
     // A file name is always ASCII.
     const text = [typedText, namesById.get(projectId), presetText, fileName.toLowerCase()].join(" ");
-    textsByCapture.set(capture, text);
+    cacheById[capture.id] = { capture, text };
     return text;
   }
 

@@ -40,8 +40,8 @@ interface CaptureListProps {
 /** With it enabled, FlashList would add new captures above the visible area. */
 const MAINTAIN_POSITION = { disabled: true };
 
-const getItemKey = (item: ListItem): string => item.key;
-const getItemType = (item: ListItem): string => item.type;
+const getItemKey = (item: ListItem): string => (typeof item === "string" ? item : item.key);
+const getItemType = (item: ListItem): string => (typeof item === "string" ? "row" : item.type);
 
 function buildSections(captures: readonly Capture[], suggested?: SuggestedCaptures): ListSection[] {
   if (!suggested?.captureIds.length) return [{ title: null, groups: groupByDay(captures) }];
@@ -73,7 +73,18 @@ export function CaptureList({
   }, [captureIds, captures, layout, store, suggested]);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) => {
+    ({ item, index }) => {
+      if (typeof item === "string") {
+        return (
+          <TimelineRow
+            captureId={item}
+            isFirst={typeof items[index - 1] !== "string"}
+            isLast={typeof items[index + 1] !== "string"}
+            selection={selection}
+            onPress={onPressCapture}
+          />
+        );
+      }
       switch (item.type) {
         case "section":
           return (
@@ -85,19 +96,9 @@ export function CaptureList({
           return <DayHeading group={item.group} selection={selection} />;
         case "tiles":
           return <GridRow captureIds={item.captureIds} selection={selection} onPress={onPressCapture} />;
-        case "row":
-          return (
-            <TimelineRow
-              captureId={item.key}
-              isFirst={item.isFirst}
-              isLast={item.isLast}
-              selection={selection}
-              onPress={onPressCapture}
-            />
-          );
       }
     },
-    [onPressCapture, selection],
+    [items, onPressCapture, selection],
   );
 
   return (
