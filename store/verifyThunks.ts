@@ -32,8 +32,14 @@ export function verifyCaptures(
       storedCount = verifications.length;
     };
 
-    await runForEach(device.clock, selectCapturesByIds(getState(), ids), options, async (capture) => {
-      verifications.push(await verifyCapture(device, capture));
+    const captures = selectCapturesByIds(getState(), ids);
+    let nextVerification: Promise<Verification> | undefined;
+    await runForEach(device.clock, captures, options, async (capture) => {
+      const verification = nextVerification ?? verifyCapture(device, capture);
+      // The next file is read off the JavaScript thread while this one is hashed.
+      const nextCapture = captures[verifications.length + 1];
+      nextVerification = nextCapture && verifyCapture(device, nextCapture);
+      verifications.push(await verification);
       if (verifications.length - storedCount >= RESULT_BATCH_SIZE) storeBatch();
     });
     storeBatch();
