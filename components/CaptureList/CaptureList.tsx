@@ -7,12 +7,13 @@ import { colors, spacing } from "../../constants/theme";
 import type { CaptureSelection } from "../../domain/captureSelection";
 import { groupByDay } from "../../domain/dayGroups";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { selectCapturesByIds } from "../../store/capturesSlice";
 import type { Capture, LibraryLayout } from "../../types/records";
 import { AppText } from "../AppText";
 import { DayHeading } from "./DayHeading";
 import { GridRow } from "./GridRow";
-import { buildListItems, type ListItem, type ListSection } from "./listItems";
+import { buildListItems, GRID_COLUMN_COUNT, type ListItem, type ListSection } from "./listItems";
 import { TimelineRow } from "./TimelineRow";
 
 export interface SuggestedCaptures {
@@ -36,6 +37,9 @@ interface CaptureListProps {
   /** Shown under the header when there are no captures. */
   emptyState?: ReactElement;
 }
+
+/** Wider tiles, so that their badges fit. */
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 /** With it enabled, FlashList would add new captures above the visible area. */
 const MAINTAIN_POSITION = { disabled: true };
@@ -65,12 +69,13 @@ export function CaptureList({
 }: CaptureListProps): ReactElement {
   const store = useAppStore();
   const insets = useSafeAreaInsets();
+  const columnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : GRID_COLUMN_COUNT;
 
   // `takenAt` never changes, so an edit or a verification renders its own row without regrouping the list.
   const items = useMemo(() => {
     const listedCaptures = captures ?? selectCapturesByIds(store.getState(), captureIds);
-    return buildListItems(buildSections(listedCaptures, suggested), layout);
-  }, [captureIds, captures, layout, store, suggested]);
+    return buildListItems(buildSections(listedCaptures, suggested), layout, columnCount);
+  }, [captureIds, captures, columnCount, layout, store, suggested]);
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item, index }) => {
@@ -95,7 +100,14 @@ export function CaptureList({
         case "day":
           return <DayHeading group={item.group} selection={selection} />;
         case "tiles":
-          return <GridRow captureIds={item.captureIds} selection={selection} onPress={onPressCapture} />;
+          return (
+            <GridRow
+              captureIds={item.captureIds}
+              columnCount={columnCount}
+              selection={selection}
+              onPress={onPressCapture}
+            />
+          );
       }
     },
     [items, onPressCapture, selection],
@@ -104,7 +116,7 @@ export function CaptureList({
   return (
     <FlashList
       // The measured heights of one layout do not apply to the other.
-      key={layout}
+      key={`${layout} ${columnCount}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

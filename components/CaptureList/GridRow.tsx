@@ -3,18 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { GridTile } from "./GridTile";
-import { GRID_COLUMN_COUNT } from "./listItems";
 import type { CaptureItemProps } from "./useCaptureItem";
 
 interface GridRowProps extends Omit<CaptureItemProps, "captureId"> {
   captureIds: readonly string[];
+  columnCount: number;
 }
 
 /** Cells are keyed by column, so that a recycled row reuses its tiles. */
-export function GridRow({ captureIds, ...tileProps }: GridRowProps): ReactElement {
+export function GridRow({ captureIds, columnCount, ...tileProps }: GridRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {Array.from({ length: GRID_COLUMN_COUNT }, (_, columnIndex) => {
+      {Array.from({ length: columnCount }, (_, columnIndex) => {
         const captureId = captureIds[columnIndex];
         return (
           <View key={columnIndex} style={styles.cell}>

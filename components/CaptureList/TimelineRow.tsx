@@ -5,6 +5,8 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { RECOVERED_LABEL } from "../../domain/integrity";
 import { formatCoordinates } from "../../domain/location";
 import { formatTime } from "../../domain/timestamps";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
+import type { Capture } from "../../types/records";
 import { AppText } from "../AppText";
 import { CaptureThumbnail } from "../CaptureThumbnail";
 import { Icon, type IconName } from "../Icon";
@@ -31,15 +33,43 @@ function CaptionLine({ icon, text, color }: { icon: IconName; text: string; colo
   );
 }
 
+function CaptureDetails({
+  capture,
+  projectName,
+}: {
+  capture: Capture;
+  projectName: string | null;
+}): ReactElement {
+  const fieldSummary = formatFieldSummary(capture);
+  return (
+    <>
+      <AppText variant="bodySmall" numberOfLines={2}>
+        {formatCaptureSummary(capture, projectName)}
+      </AppText>
+      {fieldSummary !== "" && (
+        <CaptionLine icon="format-list-bulleted" text={fieldSummary} color={colors.secondaryText} />
+      )}
+      <CaptionLine
+        icon={capture.location ? "map-marker-outline" : "map-marker-off-outline"}
+        text={formatCoordinates(capture.location)}
+        color={colors.secondaryText}
+      />
+      {capture.recovered && <CaptionLine icon="history" text={RECOVERED_LABEL} color={colors.warning} />}
+    </>
+  );
+}
+
+/** At large text sizes the details move under the thumbnail, where they have the row's full width. */
 export const TimelineRow = memo(function TimelineRow({
   isFirst,
   isLast,
   ...itemProps
 }: TimelineRowProps): ReactElement | null {
   const item = useCaptureItem(itemProps);
+  const isLargeText = useIsLargeText();
   if (item === null) return null;
   const { capture, projectName, timeFormat, isSelected, touchableProps } = item;
-  const fieldSummary = formatFieldSummary(capture);
+  const details = <CaptureDetails capture={capture} projectName={projectName} />;
 
   return (
     <Touchable
@@ -51,35 +81,25 @@ export const TimelineRow = memo(function TimelineRow({
         isSelected && styles.selectedRow,
       ]}
     >
-      <CaptureThumbnail capture={capture} style={styles.thumbnail} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="heading">{formatTime(capture.takenAt, timeFormat)}</AppText>
-          <CaptureBadges capture={capture} />
+      <View style={styles.columns}>
+        <CaptureThumbnail capture={capture} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="heading">{formatTime(capture.takenAt, timeFormat)}</AppText>
+            <CaptureBadges capture={capture} />
+          </View>
+          {!isLargeText && details}
         </View>
-        <AppText variant="bodySmall" numberOfLines={2}>
-          {formatCaptureSummary(capture, projectName)}
-        </AppText>
-        {fieldSummary !== "" && (
-          <CaptionLine icon="format-list-bulleted" text={fieldSummary} color={colors.secondaryText} />
-        )}
-        <CaptionLine
-          icon={capture.location ? "map-marker-outline" : "map-marker-off-outline"}
-          text={formatCoordinates(capture.location)}
-          color={colors.secondaryText}
-        />
-        {capture.recovered && <CaptionLine icon="history" text={RECOVERED_LABEL} color={colors.warning} />}
+        {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       </View>
-      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+      {isLargeText && details}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.xs,
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderWidth: 1,
@@ -90,6 +110,7 @@ const styles = StyleSheet.create({
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   selectedRow: { backgroundColor: colors.primaryContainer },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   thumbnail: { width: 76, height: 76 },
   texts: { flex: 1, gap: 2 },
   titleLine: {

@@ -16,21 +16,25 @@ export interface ListSection {
   groups: readonly DayGroup[];
 }
 
-function appendGridRows(items: ListItem[], captureIds: readonly string[]): void {
+function appendGridRows(items: ListItem[], captureIds: readonly string[], columnCount: number): void {
   captureIds.forEach((key, index) => {
-    if (index % GRID_COLUMN_COUNT !== 0) return;
-    items.push({ type: "tiles", key, captureIds: captureIds.slice(index, index + GRID_COLUMN_COUNT) });
+    if (index % columnCount !== 0) return;
+    items.push({ type: "tiles", key, captureIds: captureIds.slice(index, index + columnCount) });
   });
 }
 
 /** Flattens sections for the virtualized list, and omits the empty ones. */
-export function buildListItems(sections: readonly ListSection[], layout: LibraryLayout): ListItem[] {
+export function buildListItems(
+  sections: readonly ListSection[],
+  layout: LibraryLayout,
+  columnCount = GRID_COLUMN_COUNT,
+): ListItem[] {
   const items: ListItem[] = [];
   for (const { title, groups } of sections) {
     if (title !== null && groups.length > 0) items.push({ type: "section", key: title, title });
     for (const group of groups) {
       items.push({ type: "day", key: `${title} ${group.day}`, group });
-      if (layout === "grid") appendGridRows(items, group.captureIds);
+      if (layout === "grid") appendGridRows(items, group.captureIds, columnCount);
       else items.push(...group.captureIds);
     }
   }

@@ -96,7 +96,7 @@ function VariantCard({
     >
       <View
         aria-hidden
-        style={styles.preview}
+        style={[styles.preview, isLargeText && styles.widePreview]}
         onLayout={(event) => setPreviewWidth(event.nativeEvent.layout.width)}
       >
         <ImageView uri={getOriginalUri(device, photo)} contentFit="cover" style={StyleSheet.absoluteFill} />
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   cardInRow: { flex: 1 },
   selectedCard: { borderColor: colors.primary },
   preview: { aspectRatio: 1, overflow: "hidden", backgroundColor: colors.track },
+  widePreview: { aspectRatio: 3 / 2 },
   caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   title: { flex: 1 },

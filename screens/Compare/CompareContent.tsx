@@ -15,7 +15,7 @@ import type { RootStackParamList } from "../../navigation/routes";
 import { selectCaptureNames } from "../../store/captureSelectors";
 import { selectPairs } from "../../store/pairsSlice";
 import type { CaptureTag } from "../../types/records";
-import { CompareStage } from "./CompareStage";
+import { ComparisonArea } from "./ComparisonArea";
 import { CompositeDialogs } from "./CompositeDialogs";
 import { PhotoNotice } from "./PhotoNotice";
 import { PhotoPicker } from "./PhotoPicker";
@@ -49,7 +49,7 @@ export function CompareContent({ params }: { params: RootStackParamList["Compare
         {PAIR_SIDES.map((side) => (
           <PhotoNotice key={side} side={side} photo={photos[side]} isDeleted={isDeleted(side)} />
         ))}
-        <CompareStage photos={photos} isFileMissing={isFileMissing} onChoose={setPickerSide} />
+        <ComparisonArea photos={photos} isFileMissing={isFileMissing} onChoose={setPickerSide} />
         <PhotoSlots photos={photos} onChoose={setPickerSide} />
       </ScrollView>
       <BottomBar>

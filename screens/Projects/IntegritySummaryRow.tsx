@@ -7,6 +7,7 @@ import { Icon, type IconName } from "../../components/Icon";
 import { colors, spacing } from "../../constants/theme";
 import { formatIntegritySummary, type IntegritySummary } from "../../domain/projectCaptures";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useToday } from "../../hooks/useToday";
 import { selectTimeFormat } from "../../store/settingsSlice";
 
@@ -25,18 +26,24 @@ function getStatusIcon({ counts }: IntegritySummary): { name: IconName; color: s
 export function IntegritySummaryRow({ summary, onVerifyAll }: IntegritySummaryRowProps): ReactElement {
   const { dateFormat } = useAppSelector(selectTimeFormat);
   const today = useToday();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
-      <Icon {...getStatusIcon(summary)} />
-      <AppText variant="bodySmall" style={styles.text}>
-        {formatIntegritySummary(summary, today, dateFormat)}
-      </AppText>
+    <View style={isLargeText ? styles.column : styles.row}>
+      <View style={[styles.status, !isLargeText && styles.statusInRow]}>
+        <Icon {...getStatusIcon(summary)} />
+        <AppText variant="bodySmall" style={styles.text}>
+          {formatIntegritySummary(summary, today, dateFormat)}
+        </AppText>
+      </View>
       <AppButton label="Verify all" variant="text" isCompact onPress={onVerifyAll} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  text: { flex: 1, marginLeft: spacing.sm, paddingVertical: spacing.sm },
+  row: { flexDirection: "row", paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  column: { paddingHorizontal: spacing.lg },
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.sm },
+  statusInRow: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -68,15 +68,15 @@ export function ProjectBanner({ project, onVerifyAll }: ProjectBannerProps): Rea
             {project.name}
           </AppText>
         )}
-        {project?.client && <AppText variant="heading">{project.client}</AppText>}
-        {project?.siteAddress && (
+        {project?.client ? <AppText variant="heading">{project.client}</AppText> : null}
+        {project?.siteAddress ? (
           <View style={styles.addressRow}>
             <Icon name="map-marker-outline" size={18} />
             <AppText variant="bodySmall" color={colors.secondaryText} style={styles.address}>
               {project.siteAddress}
             </AppText>
           </View>
-        )}
+        ) : null}
         <View style={styles.counts}>
           <CountText count={captures.length - videoCount} noun="photo" />
           <CountText count={videoCount} noun="video" />

@@ -10,16 +10,20 @@ import { ProjectCover } from "../../components/ProjectCover";
 import { Touchable } from "../../components/Touchable";
 import { colors, spacing } from "../../constants/theme";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useProjectSummary } from "../../hooks/useProjectSummary";
 import { selectActiveProject } from "../../store/projectsSlice";
 import type { Project } from "../../types/records";
 
 const COVER_SIZE = 84;
+/** Leaves the name room for its longest words. */
+const LARGE_TEXT_COVER_SIZE = 48;
 
 export const ProjectCard = memo(function ProjectCard({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const { cover, summaryText } = useProjectSummary(project.id);
   const isActive = useAppSelector((state) => selectActiveProject(state)?.id === project.id);
+  const isLargeText = useIsLargeText();
   const status = (isActive && "Active") || (project.archived && "Archived");
   const siteText = [project.client, project.siteAddress].filter(Boolean).join(" · ");
 
@@ -30,7 +34,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
         onPress={() => navigation.navigate("ProjectDetail", { projectId: project.id })}
         style={styles.row}
       >
-        <ProjectCover cover={cover} size={COVER_SIZE} />
+        <ProjectCover cover={cover} size={isLargeText ? LARGE_TEXT_COVER_SIZE : COVER_SIZE} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <AppText variant="heading" color={colors.heading} numberOfLines={3} style={styles.name}>
@@ -39,7 +43,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: { project: Pro
             {status && <Badge label={status} variant={isActive ? "tonal" : "outline"} />}
           </View>
           {siteText !== "" && (
-            <AppText variant="bodySmall" numberOfLines={1}>
+            <AppText variant="bodySmall" numberOfLines={isLargeText ? 2 : 1}>
               {siteText}
             </AppText>
           )}

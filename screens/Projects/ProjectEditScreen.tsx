@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
-import { Keyboard, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
 import { AppButton } from "../../components/AppButton";
 import { AppText } from "../../components/AppText";
@@ -62,11 +62,6 @@ export function ProjectEditScreen({ navigation, route }: RootScreenProps<"Projec
     // A project that was created from a picker returns to that picker's screen.
     if (!project && getPreviousRouteName() === "Projects") navigation.replace("ProjectDetail", { projectId });
     else navigation.goBack();
-  }
-
-  function askToDelete(): void {
-    Keyboard.dismiss();
-    setIsDeleting(true);
   }
 
   function leaveDeletedProject(): void {
@@ -137,7 +132,7 @@ export function ProjectEditScreen({ navigation, route }: RootScreenProps<"Projec
               icon="trash-can-outline"
               title="Delete project"
               actionColor={colors.error}
-              onPress={askToDelete}
+              onPress={() => setIsDeleting(true)}
             />
           </Card>
         )}

@@ -85,7 +85,7 @@ export function ProjectsScreen({ navigation }: RootScreenProps<"Projects">): Rea
         {isSearchOpen && (
           <SearchField
             label="Search projects"
-            placeholder="Name, client or address"
+            placeholder="Search by name, client or address"
             query={searchText}
             autoFocus
             onChange={setSearchText}

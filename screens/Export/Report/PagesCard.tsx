@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { SwitchRow } from "../../../components/SwitchRow";
@@ -12,6 +12,7 @@ import { listContainedPairs } from "../../../domain/pairs";
 import { listUnpairedPhotos } from "../../../domain/report/selection";
 import { formatCount } from "../../../domain/text";
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectPairs } from "../../../store/pairsSlice";
 import { selectSettings } from "../../../store/settingsSlice";
 import type { Capture } from "../../../types/records";
@@ -36,6 +37,7 @@ function formatUnpairedHint(photoCount: number): string {
 
 export function PagesCard({ options, onChange, captures, projectId }: PagesCardProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const hasLocation = useAppSelector((state) => selectSettings(state).stampFields.includes("location"));
   const pairs = useAppSelector(selectPairs);
   const pairCount = useMemo(() => listContainedPairs(pairs, captures).length, [pairs, captures]);
@@ -72,23 +74,23 @@ export function PagesCard({ options, onChange, captures, projectId }: PagesCardP
           />
         )}
       </View>
-      <ListRow
-        title="Paper"
-        trailing={
-          <SegmentedControl
-            label="Paper"
-            options={PAPER_OPTIONS}
-            value={options.paper}
-            onChange={(paper) => onChange({ paper })}
-            style={styles.paperControl}
-          />
-        }
-      />
+      <View style={[styles.paper, !isLargeText && styles.paperRow]}>
+        <AppText>Paper</AppText>
+        <SegmentedControl
+          label="Paper"
+          options={PAPER_OPTIONS}
+          value={options.paper}
+          onChange={(paper) => onChange({ paper })}
+          style={!isLargeText && styles.paperControl}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   hint: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  paper: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  paperRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   paperControl: { width: "60%" },
 });

@@ -5,6 +5,7 @@ import { Footnote } from "../../components/Footnote";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { spacing } from "../../constants/theme";
 import { isMixedOrientation } from "../../domain/pairLayout";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import type { CaptureTag } from "../../types/records";
 import { CompareSlider } from "./CompareSlider";
 import { SideBySide } from "./SideBySide";
@@ -16,18 +17,21 @@ const MODE_OPTIONS = [
   { value: "slider", label: "Slider", icon: "arrow-split-vertical" },
   { value: "sideBySide", label: "Side by side", icon: "view-column-outline" },
 ] as const;
-const MIN_STAGE_HEIGHT = 240;
+const MIN_AREA_HEIGHT = 240;
+/** Both labels need the width that this height gives a portrait photo. */
+const LARGE_TEXT_MIN_AREA_HEIGHT = 340;
 
-interface CompareStageProps {
+interface ComparisonAreaProps {
   photos: SelectedPhotos;
   isFileMissing: boolean;
   onChoose: (side: CaptureTag) => void;
 }
 
 /** The mode control, and the photos in the height that the rest of the screen leaves. */
-export function CompareStage({ photos, isFileMissing, onChoose }: CompareStageProps): ReactElement {
+export function ComparisonArea({ photos, isFileMissing, onChoose }: ComparisonAreaProps): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
-  const [bounds, setBounds] = useState({ width: windowWidth - 2 * spacing.lg, height: MIN_STAGE_HEIGHT });
+  const minHeight = useIsLargeText() ? LARGE_TEXT_MIN_AREA_HEIGHT : MIN_AREA_HEIGHT;
+  const [bounds, setBounds] = useState({ width: windowWidth - 2 * spacing.lg, height: minHeight });
   const [chosenMode, setChosenMode] = useState<CompareMode | null>(null);
 
   const { before, after } = photos;
@@ -42,7 +46,7 @@ export function CompareStage({ photos, isFileMissing, onChoose }: CompareStagePr
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setChosenMode} />
       )}
       <View
-        style={styles.stage}
+        style={[styles.area, { minHeight }]}
         onLayout={({ nativeEvent: { layout } }) => {
           // A covered screen can report an empty layout.
           if (layout.width > 0) setBounds({ width: layout.width, height: layout.height });
@@ -64,7 +68,7 @@ export function CompareStage({ photos, isFileMissing, onChoose }: CompareStagePr
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
+  area: { flexGrow: 1 },
   // Out of the flow, so that the photos' size cannot feed back into the measured height.
   centered: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
 });
