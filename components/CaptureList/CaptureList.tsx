@@ -110,7 +110,7 @@ export function CaptureList({
           );
       }
     },
-    [items, onPressCapture, selection],
+    [columnCount, items, onPressCapture, selection],
   );
 
   return (

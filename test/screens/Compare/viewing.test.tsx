@@ -149,7 +149,7 @@ describe("Capture Detail", () => {
 
     await pressButton(user, "Take the After photo");
 
-    expect(await screen.findByRole("slider", { name: "Before photo opacity" })).toBeOnTheScreen();
+    expect(await screen.findByRole("adjustable", { name: "Before photo opacity" })).toBeOnTheScreen();
     expect(getButton("Take photo")).toBeOnTheScreen();
   });
 
