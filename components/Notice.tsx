@@ -51,7 +51,8 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: radii.control },
+  // Without maxWidth, Yoga lets a long message overflow a parent that does not stretch its children.
+  notice: { maxWidth: "100%", borderRadius: radii.control },
   row: { flexDirection: "row", gap: spacing.sm, padding: spacing.md },
   message: { flexShrink: 1 },
   action: { alignSelf: "flex-end", marginTop: -spacing.md },
