@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../constants/theme";
+import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "../constants/theme";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -23,6 +24,7 @@ export function SegmentedControl<Value>({
   onChange,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -38,11 +40,12 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              {option.icon && <Icon name={option.icon} size={18} color={color} />}
+              {option.icon && !isLargeText && <Icon name={option.icon} size={18} color={color} />}
               <AppText
                 variant={isSelected ? "labelStrong" : "label"}
                 color={color}
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
