@@ -3,6 +3,7 @@ import { selectAllCaptures } from "../../store/capturesSlice";
 import { createDraft, saveCapture } from "../../store/captureThunks";
 import { createAppStore } from "../../store/createAppStore";
 import { deleteCaptures } from "../../store/deleteThunks";
+import { editCaptures } from "../../store/editThunks";
 import { pairSaved } from "../../store/pairsSlice";
 import { projectSaved, selectProjects } from "../../store/projectsSlice";
 import { startApp } from "../../store/startupThunks";
@@ -68,6 +69,24 @@ test("a delete succeeds on a full disk", async () => {
     deletedIds: [capture.id],
     failedIds: [],
   });
+});
+
+test("a delete whose record could not be removed is completed at the next launch", async () => {
+  const { device, store, capture } = await setUpProjectCapture();
+  const remove = jest.spyOn(device.keyValueStore, "remove").mockRejectedValue(new Error("EIO"));
+  await store.dispatch(deleteCaptures([capture.id]));
+  remove.mockRestore();
+
+  expect(await relaunchAndListCaptures(device)).toEqual([]);
+});
+
+test("a moved capture that returns from its sidecar does not reuse its first seq", async () => {
+  const { device, store, capture } = await setUpProjectCapture();
+  store.dispatch(editCaptures([capture.id], { projectId: null }));
+  await flushPromises();
+  device.keyValueStore.values.set("captures/unassigned", "{");
+
+  expect(await relaunchAndListCaptures(device)).toMatchObject([{ projectId: "kitchen", seq: 2 }]);
 });
 
 test("a delete removes a sidecar that was only partly written", async () => {

@@ -127,6 +127,45 @@ test("keeps and numbers a press made while the library is loading", async () => 
   expect(selectAllCaptures(store.getState()).map(({ seq }) => seq)).toEqual([2, 1]);
 });
 
+test.each([
+  [120_000, true],
+  [120_001, false],
+])("a press %i ms after the last fix records it: %s", async (ageMs, isRecorded) => {
+  const { device, store } = await setUpStore();
+  const fix = buildFix();
+  device.clock.advanceBy(ageMs);
+
+  expect(store.dispatch(createDraft("photo", fix)).location).toBe(isRecorded ? fix : null);
+});
+
+test.each([
+  ["2027-01-08", "before"],
+  ["2027-01-07", null],
+])("details kept on %s give a press on January 8 the tag %s", async (day, expectedTag) => {
+  const { store } = await setUpStore();
+  const keptDetails = { projectId: null, day, tag: "before", fieldValues: {}, fieldLabels: {} } as const;
+  store.dispatch(settingsChanged({ keptDetails }));
+
+  expect(store.dispatch(createDraft("photo", null)).tag).toBe(expectedTag);
+});
+
+test("saves a capture with no project if its project was deleted after the press", async () => {
+  const { device, store } = await setUpStore();
+
+  expect(await addCapture(store, device, { projectId: "deleted" })).toMatchObject({
+    projectId: null,
+    fileName: "20270108_No-project_1.jpg",
+  });
+});
+
+test("gives no clash suffix for the name of a deleted capture", async () => {
+  const { device, store } = await setUpStore();
+  const draft = { filenameTemplate: "{date:YYYYMMDD}" };
+  await store.dispatch(deleteCaptures([(await addCapture(store, device, draft)).id]));
+
+  expect((await addCapture(store, device, draft)).fileName).toBe("20270108.jpg");
+});
+
 test("ignores a recent fix while location is off", async () => {
   const { store } = await setUpStore();
   store.dispatch(settingsChanged({ locationEnabled: false }));
