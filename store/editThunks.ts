@@ -20,6 +20,8 @@ export interface CaptureEdit {
   note?: string | null;
   /** Merged into the capture's fields; an empty value removes that field. */
   fields?: readonly FieldEntry[];
+  /** True for details entered right after the capture, which do not set `detailsEditedAt`. */
+  isInitialEntry?: boolean;
 }
 
 function applyPreset(state: RootState, capture: Capture, presetId: string | null): Capture {
@@ -63,7 +65,7 @@ function hasSameDetails(a: Capture, b: Capture): boolean {
 export function editCaptures(ids: readonly string[], edit: CaptureEdit): AppThunk {
   return (dispatch, getState, { device, nameIndex }) => {
     const state = getState();
-    const detailsEditedAt = createTimestamp(device.clock);
+    const editedAt = createTimestamp(device.clock);
     const movedCaptures: Capture[] = [];
     const editedCaptures: Capture[] = [];
 
@@ -78,6 +80,7 @@ export function editCaptures(ids: readonly string[], edit: CaptureEdit): AppThun
       if (selectExpandedName(state, edited, edited.seq) !== selectExpandedName(state, capture, capture.seq)) {
         edited.fileName = regenerateFileName(state, nameIndex, edited);
       }
+      const detailsEditedAt = edit.isInitialEntry ? capture.detailsEditedAt : editedAt;
       editedCaptures.push({ ...edited, detailsEditedAt, revision: capture.revision + 1 });
     }
 

@@ -95,6 +95,7 @@ export interface Capture extends CaptureDraft, OriginalFile {
   lastVerifiedAt: string | null;
   /** The file's hash at the last verification, if that was a mismatch. */
   mismatchSha256: string | null;
+  /** The last change of the details after "Add details". */
   detailsEditedAt: string | null;
   /** Incremented on every change; of two stored copies, the higher revision wins. */
   revision: number;

@@ -61,7 +61,7 @@ export function AddDetailsSheet({ capture, onClose }: AddDetailsSheetProps): Rea
   const canKeepDetails = useAppSelector((state) => selectSettings(state).activeProjectId === projectId);
 
   function saveDetails(edit: DetailsEdit): void {
-    dispatch(editCaptures([capture.id], edit));
+    dispatch(editCaptures([capture.id], { ...edit, isInitialEntry: true }));
     if (shouldKeepDetails) {
       const keptDetails = {
         ...getKeptValues(capture, edit.fields),

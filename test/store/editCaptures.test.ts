@@ -27,6 +27,15 @@ test("an edit records its time", async () => {
   expect(applyEdit({ note: "Leak" }).detailsEditedAt).toBe("2027-01-08T16:10:07.000-08:00");
 });
 
+test("details entered right after the capture are not recorded as an edit", async () => {
+  const { applyEdit } = await setUpCapture();
+
+  expect(applyEdit({ note: "Leak", isInitialEntry: true })).toMatchObject({
+    note: "Leak",
+    detailsEditedAt: null,
+  });
+});
+
 test("an edit that changes nothing leaves the record as it is", async () => {
   const { capture, applyEdit } = await setUpCapture();
 
