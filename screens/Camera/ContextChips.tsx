@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Chip } from "../../components/Chip";
 import { PresetPickerSheet } from "../../components/PresetPickerSheet";
@@ -8,10 +8,14 @@ import { ProjectPickerSheet } from "../../components/ProjectPickerSheet";
 import { NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { selectActivePreset } from "../../store/presetsSlice";
 import { selectActiveProject } from "../../store/projectsSlice";
 import { activateProject } from "../../store/projectThunks";
 import { settingsChanged } from "../../store/settingsSlice";
+
+/** In a narrower window, the dropdown icon would truncate a typical project name. */
+const MIN_DROPDOWN_WINDOW_WIDTH = 384;
 
 /** The active project and preset, each with its picker. */
 export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElement {
@@ -19,6 +23,8 @@ export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElem
   const navigation = useNavigation();
   const project = useAppSelector(selectActiveProject);
   const preset = useAppSelector(selectActivePreset);
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [openPicker, setOpenPicker] = useState<"project" | "preset" | null>(null);
 
   function closePicker(): void {
@@ -44,8 +50,8 @@ export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElem
     <>
       <Chip
         appearance="dark"
-        icon="folder-outline"
-        trailing="dropdown"
+        icon={isLargeText ? undefined : "folder-outline"}
+        trailing={width / fontScale >= MIN_DROPDOWN_WINDOW_WIDTH ? "dropdown" : undefined}
         label={project?.name ?? NO_PROJECT_LABEL}
         accessibilityLabel={`Project: ${project?.name ?? "none"}`}
         isDisabled={isDisabled}
@@ -53,7 +59,7 @@ export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElem
       />
       <Chip
         appearance="dark"
-        icon="tune-variant"
+        icon={isLargeText ? undefined : "tune-variant"}
         label={preset?.name ?? NO_PRESET_LABEL}
         accessibilityLabel={`Preset: ${preset?.name ?? "none"}`}
         isDisabled={isDisabled}

@@ -1,32 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
 import { Touchable } from "../../components/Touchable";
-import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
 import { formatAccuracy } from "../../domain/location";
 import type { LocationOffReason, LocationState } from "../../hooks/useLocationFix";
 import type { LocationFix } from "../../types/records";
 import { LocationOffDialog } from "./LocationOffDialog";
-
-interface StatusPillProps {
-  text: string;
-  dotColor: string;
-  hasChevron?: boolean;
-}
-
-function StatusPill({ text, dotColor, hasChevron = false }: StatusPillProps): ReactElement {
-  return (
-    <View style={styles.pill}>
-      <View style={[styles.dot, { backgroundColor: dotColor }]} />
-      <AppText variant="label" color={colors.textOnDark} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {text}
-      </AppText>
-      {hasChevron && <Icon name="chevron-right" size={18} color={colors.textOnDark} />}
-    </View>
-  );
-}
+import { StatusPill, type StatusPillProps } from "./StatusPill";
 
 function describeFix(fix: LocationFix | null): StatusPillProps & { label: string } {
   if (fix === null)
@@ -83,14 +64,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  pill: {
-    minHeight: 32,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.darkOverlay,
-  },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

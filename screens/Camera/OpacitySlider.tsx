@@ -53,7 +53,7 @@ export function OpacitySlider({ percent, onChange }: OpacitySliderProps): ReactE
       <GestureDetector gesture={panGesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Before photo opacity"
           aria-valuemin={0}
           aria-valuemax={MAX_PERCENT}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppButton } from "../../components/AppButton";
@@ -7,6 +7,10 @@ import { AppText } from "../../components/AppText";
 import { Icon, type IconName } from "../../components/Icon";
 import { LOCAL_ONLY_NOTICE } from "../../constants/messages";
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
+import { ExamplePhoto } from "./ExamplePhoto";
+
+/** In a shorter window, the example photo would push the features out of view. */
+const MIN_EXAMPLE_WINDOW_HEIGHT = 780;
 
 const FEATURES: { icon: IconName; title: string; text: string }[] = [
   {
@@ -25,11 +29,13 @@ const FEATURES: { icon: IconName; title: string; text: string }[] = [
 /** Shown behind the system's camera prompt. The button serves a user who dismissed it without answering. */
 export function WelcomeView({ onAllowCamera }: { onAllowCamera: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
       <AppText role="heading" variant="display" color={colors.textOnDark}>
         Your job-site camera
       </AppText>
+      {height / fontScale >= MIN_EXAMPLE_WINDOW_HEIGHT && <ExamplePhoto />}
       {FEATURES.map(({ icon, title, text }) => (
         <View key={title} style={styles.feature}>
           <View style={styles.iconCircle}>

@@ -29,6 +29,6 @@ export function CaptureSummary({ capture }: { capture: Capture }): ReactElement 
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

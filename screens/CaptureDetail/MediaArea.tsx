@@ -6,6 +6,7 @@ import { AppButton } from "../../components/AppButton";
 import { AppIconButton } from "../../components/AppIconButton";
 import { CaptureMedia, isZoomable } from "../../components/CaptureMedia";
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from "../../constants/theme";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import type { PixelSize } from "../../types/media";
 import { CapturePager } from "./CapturePager";
 import { FullScreenViewer } from "./FullScreenViewer";
@@ -33,6 +34,8 @@ export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactEle
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const size = useAreaSize(sequence.current.lastVerify === "missing");
   const { suggestedAction } = usePairActions(sequence.current);
+  // At large text sizes the suggestion would cover the photo; the Before/After sheet has the same action.
+  const isLargeText = useIsLargeText();
   const openViewer = isZoomable(sequence.current) ? () => setIsViewerOpen(true) : undefined;
 
   return (
@@ -50,7 +53,7 @@ export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactEle
         )}
       />
       <PagerButtons sequence={sequence} />
-      {suggestedAction && (
+      {suggestedAction && !isLargeText && (
         <View style={styles.suggestionRow}>
           <AppButton
             label={suggestedAction.label}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Badge } from "../../components/Badge";
 import { CaptureThumbnail } from "../../components/CaptureThumbnail";
+import { HouseIllustration } from "../../components/HouseIllustration";
 import { StampOverlay } from "../../components/StampOverlay";
 import { radii, spacing } from "../../constants/theme";
 import { getStampContent, isSameStamp, type StampContent } from "../../domain/stamp";
@@ -16,7 +17,6 @@ import { selectNextDetails } from "../../store/captureThunks";
 import { selectSettings, selectTimeFormat } from "../../store/settingsSlice";
 import type { RootState } from "../../store/types";
 import type { Capture } from "../../types/records";
-import { HouseIllustration } from "./HouseIllustration";
 
 /** The preview shows the bottom of an upright photo; with more lines a full stamp would not fit in it. */
 const MAX_LINE_COUNT = 2;

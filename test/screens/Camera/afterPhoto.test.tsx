@@ -29,7 +29,7 @@ async function setUpAfterCamera(beforeSize = { width: 300, height: 400 }) {
 }
 
 const getOverlay = () => screen.getByTestId("reference-overlay");
-const getSlider = () => screen.getByRole("slider", { name: "Before photo opacity" });
+const getSlider = () => screen.getByRole("adjustable", { name: "Before photo opacity" });
 const findCompareScreen = () => screen.findByRole("button", { name: "Edit pair" });
 
 async function setUpSavedAfterPhoto() {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii } from "../../constants/theme";
+import { colors, radii } from "../constants/theme";
 
 const STUD_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
