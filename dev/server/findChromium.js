@@ -1,6 +1,13 @@
 const which = require("which");
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+/** The headless shell comes first, because it opens a page with a fraction of the full browser's work. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome",
+];
 
 /**
  * Returns CHROMIUM_PATH, or else the first Chromium executable on PATH.
