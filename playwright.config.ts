@@ -33,6 +33,7 @@ export default defineConfig({
       testMatch: "screenshots/harness/captureScreenshots.ts",
       use: { deviceScaleFactor: 2 },
     },
+    { name: "timings", testMatch: "benchmarks/*.timing.ts" },
   ],
   webServer: previewUrl
     ? undefined
