@@ -1,12 +1,17 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
+import { NO_PRESET_LABEL } from "../../domain/presetGroups";
 import { formatCount } from "../../domain/text";
+import { useAppSelector } from "../../hooks/useAppStore";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { selectPresetById } from "../../store/presetsSlice";
 import { AppButton } from "../AppButton";
 import { ButtonRow } from "../ButtonRow";
 import { DiscardDialog } from "../DiscardDialog";
+import { ListRow } from "../ListRow";
 import { NoteField } from "../NoteField";
 import { Notice } from "../Notice";
+import { PresetPickerSheet } from "../PresetPickerSheet";
 import { ProgressDialog } from "../ProgressDialog";
 import { Sheet } from "../Sheet";
 import { TagControl } from "../TagControl";
@@ -22,6 +27,17 @@ export function BulkEditSheet(props: BulkFlowProps): ReactElement {
   const { isRunning, progress, applyEdit, cancelEdit } = useBulkEdit(props);
   const form = useBulkDetailsForm(captureIds);
   const { requestClose, dialogProps } = useDiscardConfirmation(form.hasChanges, onClose);
+  const [isPresetPickerOpen, setIsPresetPickerOpen] = useState(false);
+  const presetLabel = useAppSelector((state) =>
+    form.presetId === undefined
+      ? "Presets differ"
+      : (selectPresetById(state, form.presetId)?.name ?? NO_PRESET_LABEL),
+  );
+
+  function choosePreset(presetId: string | null): void {
+    setIsPresetPickerOpen(false);
+    form.setPresetId(presetId);
+  }
 
   async function saveDetails(): Promise<void> {
     const edit = form.createEdit();
@@ -31,7 +47,7 @@ export function BulkEditSheet(props: BulkFlowProps): ReactElement {
   return (
     <>
       <Sheet
-        isVisible={!dialogProps.isVisible && !isRunning}
+        isVisible={!dialogProps.isVisible && !isPresetPickerOpen && !isRunning}
         title={`Edit ${formatCount(captureIds.length, "capture")}`}
         onDismiss={requestClose}
         footer={
@@ -47,6 +63,13 @@ export function BulkEditSheet(props: BulkFlowProps): ReactElement {
         {captureIds.length > 1 && (
           <Notice message="Only what you change here is applied. Details that differ between the captures start blank." />
         )}
+        <ListRow
+          isFlush
+          icon="tune-variant"
+          title="Preset"
+          subtitle={presetLabel}
+          onPress={() => setIsPresetPickerOpen(true)}
+        />
         <TagControl value={form.tag} onChange={form.setTag} />
         <WorkFieldList form={form.workFields} />
         <NoteField
@@ -56,6 +79,13 @@ export function BulkEditSheet(props: BulkFlowProps): ReactElement {
         />
         <EraseChips options={form.eraseOptions} />
       </Sheet>
+      <PresetPickerSheet
+        isVisible={isPresetPickerOpen}
+        projectId={form.projectId}
+        selectedPresetId={form.presetId}
+        onSelect={choosePreset}
+        onDismiss={() => setIsPresetPickerOpen(false)}
+      />
       <DiscardDialog {...dialogProps} />
       <ProgressDialog title="Updating captures" progress={progress} onCancel={cancelEdit} />
     </>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { getCommonDetails } from "../../domain/commonValues";
+import { getCommonDetails, getCommonValue } from "../../domain/commonValues";
 import { trimToNull } from "../../domain/text";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useWorkFieldForm, type WorkFieldForm } from "../../hooks/useWorkFieldForm";
@@ -14,6 +14,11 @@ import type { EraseOption } from "./EraseChips";
 const NOTE_KEY = "{note}";
 
 interface BulkDetailsForm {
+  /** Null if the captures have no project, or several. */
+  projectId: string | null;
+  /** Undefined while the presets differ. */
+  presetId: string | null | undefined;
+  setPresetId: (presetId: string | null) => void;
   /** Undefined while the tags differ. */
   tag: CaptureTag | null | undefined;
   setTag: (tag: CaptureTag | null) => void;
@@ -30,9 +35,15 @@ interface BulkDetailsForm {
 
 export function useBulkDetailsForm(captureIds: readonly string[]): BulkDetailsForm {
   const store = useAppStore();
-  const [initial] = useState(() =>
-    getCommonDetails(selectCapturesByIds(store.getState(), captureIds), selectProjects(store.getState())),
-  );
+  const [initial] = useState(() => {
+    const captures = selectCapturesByIds(store.getState(), captureIds);
+    return {
+      ...getCommonDetails(captures, selectProjects(store.getState())),
+      projectId: getCommonValue(captures, (capture) => capture.projectId),
+      presetId: getCommonValue(captures, (capture) => capture.presetId),
+    };
+  });
+  const [presetId, setPresetId] = useState(initial.presetId);
   const [tag, setTag] = useState(initial.tag);
   const [note, setNote] = useState(initial.note ?? "");
   const [checkedKeys, setCheckedKeys] = useState<readonly string[]>([]);
@@ -52,6 +63,7 @@ export function useBulkDetailsForm(captureIds: readonly string[]): BulkDetailsFo
   const noteOptions =
     hasMixedNotes && note.trim() === "" ? [createEraseOption({ key: NOTE_KEY, label: "Note" })] : [];
   const erasedFields = fieldOptions.filter(({ isChecked }) => isChecked);
+  const isPresetChanged = presetId !== initial.presetId;
   const isTagChanged = tag !== initial.tag;
   const isNoteChanged =
     trimToNull(note) !== (initial.note ?? null) || noteOptions.some(({ isChecked }) => isChecked);
@@ -63,12 +75,16 @@ export function useBulkDetailsForm(captureIds: readonly string[]): BulkDetailsFo
     const changedFields = touchedFields.filter(({ key, value }) => value !== (initialValues[key] ?? ""));
     return {
       fields: [...changedFields, ...erasedFields.map(({ key, label }) => ({ key, label, value: "" }))],
+      presetId: isPresetChanged ? presetId : undefined,
       tag: isTagChanged ? tag : undefined,
       note: isNoteChanged ? note : undefined,
     };
   }
 
   return {
+    projectId: initial.projectId ?? null,
+    presetId,
+    setPresetId,
     tag,
     setTag,
     note,
@@ -76,7 +92,8 @@ export function useBulkDetailsForm(captureIds: readonly string[]): BulkDetailsFo
     hasMixedNotes,
     workFields,
     eraseOptions: [...fieldOptions, ...noteOptions],
-    hasChanges: isTagChanged || isNoteChanged || workFields.hasChanges || erasedFields.length > 0,
+    hasChanges:
+      isPresetChanged || isTagChanged || isNoteChanged || workFields.hasChanges || erasedFields.length > 0,
     createEdit,
   };
 }

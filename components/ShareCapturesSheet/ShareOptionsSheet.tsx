@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { shallowEqual } from "react-redux";
 
 import { formatMediaCounts } from "../../domain/sharing";
+import { setLocationShown } from "../../domain/stampFields";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectCapturesByIds } from "../../store/capturesSlice";
 import { selectSettings } from "../../store/settingsSlice";
@@ -41,12 +42,6 @@ export function ShareOptionsSheet({
   const photos = captures.filter(({ kind }) => kind === "photo");
   const previewPhoto = photos.find(({ lastVerify }) => lastVerify !== "missing") ?? photos[0];
 
-  function setLocationShown(isShown: boolean): void {
-    setStampFields(
-      isShown ? [...stampFields, "location"] : stampFields.filter((field) => field !== "location"),
-    );
-  }
-
   return (
     <Sheet
       isVisible={isVisible}
@@ -72,7 +67,7 @@ export function ShareOptionsSheet({
             title="Show location on the stamp"
             isDisabled={photoVariant === "original"}
             value={stampFields.includes("location")}
-            onValueChange={setLocationShown}
+            onValueChange={(isShown) => setStampFields(setLocationShown(stampFields, isShown))}
           />
         </>
       )}

@@ -59,12 +59,13 @@ export const screenStates: ScreenState[] = [
     },
   },
   {
-    name: "one-side",
+    name: "save-pair",
     async steps(page) {
       await openCaptureDetail(page, /^Photo, .*Brick to match/);
       await getButton(page, "Before/After").click();
       await page.getByRole("button", { name: /^Compare, / }).click();
-      await page.getByRole("button", { name: /^After photo, / }).waitFor();
+      await getButton(page, "Save pair").click();
+      await waitForDialog(page, "Save pair");
     },
   },
   {
@@ -72,7 +73,7 @@ export const screenStates: ScreenState[] = [
     async steps(page) {
       await openProjectCompare(page, /^Back Deck, /);
       await getButton(page, "Export image").click();
-      await page.getByRole("heading", { name: "Your image is ready" }).waitFor();
+      await page.getByRole("heading", { name: "Your image is ready" }).waitFor({ timeout: 60_000 });
     },
   },
   { name: "image-failed", steps: exportWithMissingFile },

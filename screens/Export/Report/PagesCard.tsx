@@ -10,11 +10,12 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { spacing } from "../../../constants/theme";
 import { listContainedPairs } from "../../../domain/pairs";
 import { listUnpairedPhotos } from "../../../domain/report/selection";
+import { setLocationShown } from "../../../domain/stampFields";
 import { formatCount } from "../../../domain/text";
-import { useAppSelector } from "../../../hooks/useAppStore";
+import { useAppDispatch, useAppSelector } from "../../../hooks/useAppStore";
 import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { selectPairs } from "../../../store/pairsSlice";
-import { selectSettings } from "../../../store/settingsSlice";
+import { selectSettings, settingsChanged } from "../../../store/settingsSlice";
 import type { Capture } from "../../../types/records";
 import type { ReportOptions } from "../../../types/report";
 
@@ -38,7 +39,9 @@ function formatUnpairedHint(photoCount: number): string {
 export function PagesCard({ options, onChange, captures, projectId }: PagesCardProps): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const hasLocation = useAppSelector((state) => selectSettings(state).stampFields.includes("location"));
+  const dispatch = useAppDispatch();
+  const { stampFields } = useAppSelector(selectSettings);
+  const hasLocation = stampFields.includes("location");
   const pairs = useAppSelector(selectPairs);
   const pairCount = useMemo(() => listContainedPairs(pairs, captures).length, [pairs, captures]);
   const unpairedPhotos = useMemo(() => listUnpairedPhotos(pairs, captures), [pairs, captures]);
@@ -58,6 +61,14 @@ export function PagesCard({ options, onChange, captures, projectId }: PagesCardP
         subtitle={hasLocation ? "Time, location, work fields, note" : "Time, work fields, note"}
         value={options.hasDetails}
         onValueChange={(hasDetails) => onChange({ hasDetails })}
+      />
+      <SwitchRow
+        title="Show locations"
+        subtitle="Also changes the stamp in Settings"
+        value={hasLocation}
+        onValueChange={(isShown) =>
+          dispatch(settingsChanged({ stampFields: setLocationShown(stampFields, isShown) }))
+        }
       />
       <View>
         <SwitchRow

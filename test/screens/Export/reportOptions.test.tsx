@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { editCaptures } from "../../../store/editThunks";
+import { buildFix } from "../../support/builders";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { setUpExportProject } from "../../support/exportSetup";
 import { extractHtmlImages, extractHtmlText } from "../../support/reportBuilders";
-import { launchStore } from "../../support/testStore";
+import { addCapture, launchStore } from "../../support/testStore";
 import { pressButton } from "../../support/userActions";
 
 async function createPdf(user, device) {
@@ -63,6 +64,17 @@ test("omits the cover and the details when their switches are off", async () => 
 
   expect(extractHtmlImages(html)).toHaveLength(1);
   expect(extractHtmlText(html)).not.toContain("Taken");
+});
+
+test("prints no coordinates once Show locations is off", async () => {
+  const { device, store, project } = await setUpExportProject(0);
+  await addCapture(store, device, { projectId: project.id, location: buildFix({ lat: 45.52306 }) });
+  const user = await renderExport(device, "PDF");
+
+  await user.press(screen.getByRole("switch", { name: /^Show locations/, checked: true }));
+  const { html } = await createPdf(user, device);
+
+  expect(extractHtmlText(html)).not.toContain("45.52306");
 });
 
 test("defaults to the region's paper and prints on the chosen one", async () => {

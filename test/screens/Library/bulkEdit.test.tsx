@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { presetSaved } from "../../../store/presetsSlice";
 import { projectSaved } from "../../../store/projectsSlice";
 import type { CaptureDraft } from "../../../types/records";
-import { buildProject, buildWorkField } from "../../support/builders";
+import { buildPreset, buildProject, buildWorkField } from "../../support/builders";
 import { readStoredCaptures } from "../../support/cameraActions";
 import { chooseMenuItem, openLibraryWith } from "../../support/libraryActions";
 import { pressBack } from "../../support/systemEvents";
@@ -10,6 +11,7 @@ import { pressBack } from "../../support/systemEvents";
 const PROJECT = buildProject({
   workFields: [buildWorkField(), buildWorkField({ key: "depth", label: "Depth", type: "number" })],
 });
+const PRESET = buildPreset({ name: "Electrical", filenameTemplate: "{preset}_{seq}" });
 
 function buildDraft(note: string, room: string): Partial<CaptureDraft> {
   return { projectId: PROJECT.id, note, fieldValues: { room }, fieldLabels: { room: "Room" } };
@@ -17,9 +19,10 @@ function buildDraft(note: string, room: string): Partial<CaptureDraft> {
 
 /** Opens Edit details for two captures whose notes and rooms differ. */
 async function openBulkEdit() {
-  const library = await openLibraryWith([buildDraft("One", "Hall"), buildDraft("Two", "Attic")], (store) =>
-    store.dispatch(projectSaved(PROJECT)),
-  );
+  const library = await openLibraryWith([buildDraft("One", "Hall"), buildDraft("Two", "Attic")], (store) => {
+    store.dispatch(projectSaved(PROJECT));
+    store.dispatch(presetSaved(PRESET));
+  });
   await library.startSelection();
   await library.pressButton("Select all");
   await chooseMenuItem(library.user, "Edit details");
@@ -92,6 +95,20 @@ test("a value that is typed after Erase is saved instead", async () => {
   expect(await readStoredCaptures(device)).toMatchObject([
     buildDraft("One", "Pantry"),
     buildDraft("Two", "Pantry"),
+  ]);
+});
+
+test("a chosen preset renames every capture", async () => {
+  const { device, pressButton, pressControl } = await openBulkEdit();
+
+  await pressButton("Preset, No preset");
+  await pressControl("radio", /^Electrical/);
+  await pressButton("Save details");
+
+  await screen.findByText("2 captures updated");
+  expect(await readStoredCaptures(device)).toMatchObject([
+    { fileName: "Electrical_1.jpg" },
+    { fileName: "Electrical_2.jpg" },
   ]);
 });
 
