@@ -48,7 +48,9 @@ export const ExportPicture = memo(function ExportPicture({
   const store = useAppStore();
   const [{ title, captures }] = useState(() => selectContent(store.getState(), request));
   const width = Math.min(MAX_WIDTH, useWindowDimensions().height * WIDTH_PER_WINDOW_HEIGHT);
-  const tileStyle = captures.length === 1 ? styles.singleTile : styles.gridTile;
+  // In points, because Yoga gives a percentage width with an aspect ratio the wrong height in a wrapping row.
+  const contentWidth = width - 2 * spacing.md;
+  const tileSize = Math.floor(captures.length === 1 ? contentWidth : (contentWidth - spacing.xs) / 2);
   return (
     <View style={[styles.page, { width }]}>
       <AppText variant="captionStrong" color={colors.heading} numberOfLines={1} allowFontScaling={false}>
@@ -57,7 +59,11 @@ export const ExportPicture = memo(function ExportPicture({
       <View style={styles.rule} />
       <View style={styles.tiles}>
         {captures.map((capture) => (
-          <CaptureThumbnail key={capture.id} capture={capture} style={tileStyle} />
+          <CaptureThumbnail
+            key={capture.id}
+            capture={capture}
+            style={[styles.tile, { width: tileSize, height: tileSize }]}
+          />
         ))}
       </View>
       <View style={styles.footer}>
@@ -81,8 +87,7 @@ const styles = StyleSheet.create({
   },
   rule: { height: 2, marginBottom: spacing.xs, backgroundColor: colors.brand },
   tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", rowGap: spacing.xs },
-  singleTile: { width: "100%", aspectRatio: 1, borderRadius: spacing.xs },
-  gridTile: { width: "48.5%", aspectRatio: 1, borderRadius: spacing.xs },
+  tile: { borderRadius: spacing.xs },
   footer: { flexDirection: "row", alignItems: "center", marginTop: spacing.xs },
   lines: { flex: 1, gap: spacing.xs },
   line: { height: 4, borderRadius: radii.pill, backgroundColor: colors.border },

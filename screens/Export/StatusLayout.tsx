@@ -8,7 +8,7 @@ import { colors, spacing } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 interface StatusLayoutProps {
-  picture: ReactNode;
+  picture: ReactElement | false;
   title: string;
   message: string;
   /** The buttons of the bottom bar. */
@@ -28,9 +28,11 @@ export function StatusLayout({
   return (
     <>
       <ScreenScrollView>
-        <View aria-hidden style={styles.picture}>
-          {picture}
-        </View>
+        {picture && (
+          <View aria-hidden style={styles.picture}>
+            {picture}
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" color={colors.heading} style={styles.centered}>
             {title}
