@@ -22,7 +22,8 @@ interface PresetPickerSheetProps {
   isVisible: boolean;
   /** The sheet lists the global presets and those of this project. */
   projectId: string | null;
-  selectedPresetId: string | null;
+  /** Null selects "No preset"; undefined selects nothing. */
+  selectedPresetId: string | null | undefined;
   /** The caller hides the sheet. */
   onSelect: (presetId: string | null) => void;
   onDismiss: () => void;

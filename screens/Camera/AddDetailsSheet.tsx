@@ -96,6 +96,7 @@ export function AddDetailsSheet({ capture, onClose }: AddDetailsSheetProps): Rea
           <SwitchRow
             isFlush
             title="Keep for the next photos"
+            subtitle="Stops asking until you clear them"
             value={shouldKeepDetails}
             onValueChange={setShouldKeepDetails}
           />

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useRef, useState, type ReactElement } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useRef, useState, type ReactElement } from "react";
 
 import { MAX_QUEUED_PRESS_COUNT } from "../../constants/limits";
 import { getDay } from "../../domain/timestamps";
@@ -43,6 +43,9 @@ export function CaptureView({ isFirstLaunch }: { isFirstLaunch: boolean }): Reac
   const audio = useVideoAudio(mode === "video" && session.isActive);
   const recording = useRecording(session.camera, audio);
   const isRecording = recording.startMs !== null;
+
+  // "Take photos" and "Open camera" return to this screen, where the shutter must not start a recording.
+  useFocusEffect(useCallback(() => () => setMode("photo"), []));
 
   function startCapture(cameraCall: Promise<string>): void {
     // A press can arrive while the previous capture's sheet is opening, and that sheet would cover the shutter.

@@ -34,27 +34,37 @@ export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactEle
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const size = useAreaSize(sequence.current.lastVerify === "missing");
   const { suggestedAction } = usePairActions(sequence.current);
-  // At large text sizes the suggestion would cover the photo; the Before/After sheet has the same action.
   const isLargeText = useIsLargeText();
   const openViewer = isZoomable(sequence.current) ? () => setIsViewerOpen(true) : undefined;
 
   return (
-    <View style={[styles.area, size]}>
-      <CapturePager
-        sequence={sequence}
-        width={size.width}
-        onTap={openViewer}
-        renderPage={(capture, isCurrent) => (
-          <CaptureMedia
-            capture={capture}
-            frameSize={size}
-            quality={isCurrent && !isViewerOpen ? "original" : "thumbnail"}
+    <View style={styles.area}>
+      <View style={size}>
+        <CapturePager
+          sequence={sequence}
+          width={size.width}
+          onTap={openViewer}
+          renderPage={(capture, isCurrent) => (
+            <CaptureMedia
+              capture={capture}
+              frameSize={size}
+              quality={isCurrent && !isViewerOpen ? "original" : "thumbnail"}
+            />
+          )}
+        />
+        <PagerButtons sequence={sequence} />
+        {openViewer && (
+          <AppIconButton
+            icon="arrow-expand"
+            label="View full screen"
+            appearance="dark"
+            onPress={openViewer}
+            style={styles.expandButton}
           />
         )}
-      />
-      <PagerButtons sequence={sequence} />
-      {suggestedAction && !isLargeText && (
-        <View style={styles.suggestionRow}>
+      </View>
+      {suggestedAction && (
+        <View style={[styles.suggestionRow, !isLargeText && styles.suggestionOverlay]}>
           <AppButton
             label={suggestedAction.label}
             icon={suggestedAction.icon}
@@ -65,15 +75,6 @@ export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactEle
           />
         </View>
       )}
-      {openViewer && (
-        <AppIconButton
-          icon="arrow-expand"
-          label="View full screen"
-          appearance="dark"
-          onPress={openViewer}
-          style={styles.expandButton}
-        />
-      )}
       {isViewerOpen && <FullScreenViewer sequence={sequence} onClose={() => setIsViewerOpen(false)} />}
     </View>
   );
@@ -81,12 +82,13 @@ export function MediaArea({ sequence }: { sequence: CaptureSequence }): ReactEle
 
 const styles = StyleSheet.create({
   area: { backgroundColor: colors.darkBackground },
-  suggestionRow: {
+  suggestionRow: { alignItems: "center" },
+  // At large text sizes the button would cover the photo, so it stays under it.
+  suggestionOverlay: {
     position: "absolute",
     left: MIN_TOUCH_SIZE,
     right: MIN_TOUCH_SIZE,
     bottom: spacing.sm,
-    alignItems: "center",
     pointerEvents: "box-none",
   },
   suggestion: {

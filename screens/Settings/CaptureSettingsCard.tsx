@@ -101,7 +101,7 @@ export function CaptureSettingsCard(): ReactElement {
       <SwitchRow
         icon="note-edit-outline"
         title="Ask for details"
-        subtitle="After each capture"
+        subtitle="After each capture, unless they are kept"
         value={askForDetails}
         onValueChange={(isEnabled) => dispatch(settingsChanged({ askForDetails: isEnabled }))}
       />

@@ -22,7 +22,7 @@ async function captureBeforePhoto(page: Page) {
 
 async function keepDetails(page: Page) {
   await captureBeforePhoto(page);
-  await page.getByRole("switch", { name: "Keep for the next photos" }).click();
+  await page.getByRole("switch", { name: /^Keep for the next photos/ }).click();
   await clickButton(page, "Save details");
   await page.getByRole("dialog").waitFor({ state: "detached" });
 }

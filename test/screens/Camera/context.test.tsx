@@ -55,5 +55,5 @@ test("switching project right after a press leaves that capture in the first pro
     { projectId: kitchen.id, fileName: "20270108_Kitchen-Remodel_1.jpg" },
   ]);
   expect(screen.getByLabelText("Permit")).toHaveDisplayValue("E-2041");
-  expect(screen.queryByRole("switch", { name: "Keep for the next photos" })).toBeNull();
+  expect(screen.queryByRole("switch", { name: /^Keep for the next photos/ })).toBeNull();
 });

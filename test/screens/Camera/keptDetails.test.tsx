@@ -31,7 +31,7 @@ async function setUpFilledSheet() {
   }
 
   async function keepDetails() {
-    await user.press(screen.getByRole("switch", { name: "Keep for the next photos" }));
+    await user.press(screen.getByRole("switch", { name: /^Keep for the next photos/ }));
     await pressButton(user, "Save details");
   }
 

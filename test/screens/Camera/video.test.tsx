@@ -91,6 +91,15 @@ test("the torch turns off on leaving video mode", async () => {
   expect(device.camera.getViewfinderProps()?.isTorchOn).toBe(false);
 });
 
+test("a return from another screen is in photo mode", async () => {
+  const { user } = await setUpVideoMode();
+
+  await pressButton(user, "Library");
+  await pressButton(user, "Back");
+
+  expect(screen.getByRole("radio", { name: "Photo" })).toBeChecked();
+});
+
 describe("audio", () => {
   test("with the setting on, only video mode asks for the microphone and uses it", async () => {
     const device = createTestDevice();
