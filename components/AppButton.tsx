@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 52,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
