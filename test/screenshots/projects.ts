@@ -124,7 +124,7 @@ export const screenStates: ScreenState[] = [
     async steps(page) {
       await typeNewProjectName(page, LONG_NAME);
       await getButton(page, "Save project").click();
-      await page.getByText("No captures yet").waitFor();
+      await page.getByRole("heading", { name: "No captures yet" }).waitFor();
     },
   },
   {
