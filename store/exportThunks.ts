@@ -6,6 +6,7 @@ import { getExportsDirectoryUri, getJobDirectoryPath, getJobDirectoryUri } from 
 import { assertFreeSpace } from "../services/freeSpace";
 import { tryOperation } from "../services/tasks";
 import type { ExportOutput, ExportRequest } from "../types/export";
+import type { ExportJob } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
 import { buildArchive, planArchive } from "./archiveThunks";
 import { exportJobAdded, exportJobRemoved, exportJobUpdated, selectExportJobs } from "./exportJobsSlice";
@@ -102,6 +103,10 @@ export function deleteExport(jobId: string): AppThunk<Promise<void>> {
   };
 }
 
+function needsDirectory({ status, createdAt }: ExportJob, nowMs: number): boolean {
+  return status === "building" || (status === "done" && nowMs - Date.parse(createdAt) <= EXPORT_RETENTION_MS);
+}
+
 /**
  * Fails the jobs that an earlier launch left unfinished, and removes every output directory that no current
  * job needs. Dispatch it as soon as the library has loaded, before this launch can start a job.
@@ -117,8 +122,8 @@ export function cleanUpExports(): AppThunk<Promise<void>> {
     }
 
     for (const jobId of await device.fileStore.listDirectory(getExportsDirectoryUri(device))) {
-      const status = selectExportJobs(getState()).find(({ id }) => id === jobId)?.status;
-      if (status !== "done" && status !== "building") {
+      const job = selectExportJobs(getState()).find(({ id }) => id === jobId);
+      if (!job || !needsDirectory(job, device.clock.getNowMs())) {
         await device.fileStore.remove(getJobDirectoryUri(device, jobId));
       }
     }

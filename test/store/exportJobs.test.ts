@@ -38,6 +38,20 @@ test("a done job and its file outlast a relaunch", async () => {
   expect(await listJobFiles(device, job)).toEqual(output.files);
 });
 
+test.each([
+  [-1, 1],
+  [0, 1],
+  [1, 0],
+])("a launch 7 days and %i ms after an export leaves %i of its files", async (offsetMs, fileCount) => {
+  const { device, exportZip } = await setUpExportProject(1);
+  await exportZip();
+  device.clock.advanceBy(7 * 24 * 60 * 60 * 1000 + offsetMs);
+
+  await launchStore(device);
+
+  expect(listExportUris(device)).toHaveLength(fileCount);
+});
+
 test("a cancelled job leaves no file", async () => {
   const { device, store, exportZip } = await setUpExportProject(2);
   const controller = new AbortController();
