@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   selectedCard: { borderColor: colors.primary },
   preview: { aspectRatio: 1, overflow: "hidden", backgroundColor: colors.track },
   widePreview: { aspectRatio: 3 / 2 },
-  caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  caption: { padding: spacing.sm },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   title: { flex: 1 },
 });
