@@ -103,6 +103,9 @@ export function deleteExport(jobId: string): AppThunk<Promise<void>> {
   };
 }
 
+/** An archive is a full copy of its originals, so finished exports are not kept for long. */
+const EXPORT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
 function needsDirectory({ status, createdAt }: ExportJob, nowMs: number): boolean {
   return status === "building" || (status === "done" && nowMs - Date.parse(createdAt) <= EXPORT_RETENTION_MS);
 }
