@@ -1,7 +1,14 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { colors, MIN_TOUCH_SIZE, radii, spacing, type Appearance } from "../constants/theme";
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  type Appearance,
+} from "../constants/theme";
 import { usePressGuard, type PressHandler } from "../hooks/usePressGuard";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -17,6 +24,7 @@ interface ChipProps {
   isSelected?: boolean;
   /** "radio" and "checkbox" report `isSelected` as checked, and show a check mark. */
   role?: "button" | "radio" | "checkbox";
+  /** A dark chip sits in a camera bar, so its text grows only as far as that of a bar. */
   appearance?: Appearance;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -52,7 +60,13 @@ export function Chip({
     >
       <View style={[styles.pill, styles[appearance], isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={18} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={appearance === "dark" ? MAX_BAR_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailing && <Icon name={TRAILING_ICONS[trailing]} size={18} color={color} />}
