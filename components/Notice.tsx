@@ -20,6 +20,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: PressHandler };
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +30,7 @@ export function Notice({
   tone = "info",
   icon = TONE_ICONS[tone],
   action,
+  maxFontSizeMultiplier,
   style,
 }: NoticeProps): ReactElement {
   const { foreground, container } = TONE_COLORS[tone];
@@ -39,6 +41,7 @@ export function Notice({
         <AppText
           role={tone === "error" ? "alert" : undefined}
           variant="bodySmall"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           color={tone === "info" ? colors.text : foreground}
           style={styles.message}
         >

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
 
-import { Notice } from "../../components/Notice";
 import { getAfterDetails } from "../../domain/captureDetails";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useBackHandler } from "../../hooks/useBackHandler";
@@ -18,6 +17,7 @@ import { isLandscape, ReferenceOverlay } from "./ReferenceOverlay";
 import { ShutterButton } from "./ShutterButton";
 import { useCaptureSession } from "./useCaptureSession";
 import { ViewfinderArea, type ViewfinderAreaHandle } from "./ViewfinderArea";
+import { ViewfinderNotice } from "./ViewfinderNotice";
 
 const DEFAULT_OPACITY_PERCENT = 40;
 
@@ -61,7 +61,7 @@ export function AfterPhotoView({ beforeCapture }: { beforeCapture: Capture }): R
         )}
       >
         {hasReferenceFailed && (
-          <Notice
+          <ViewfinderNotice
             tone="warning"
             message="The Before photo can’t be shown. You can still take the After photo."
           />

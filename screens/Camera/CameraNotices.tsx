@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Notice } from "../../components/Notice";
 import { LOW_FREE_SPACE_BYTES } from "../../constants/limits";
 import { MIN_TOUCH_SIZE, spacing } from "../../constants/theme";
 import { formatByteSize } from "../../domain/text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { describeFailures } from "./captureFailures";
 import type { CaptureSession } from "./useCaptureSession";
+import { ViewfinderNotice } from "./ViewfinderNotice";
 
 function describeStorage(freeSpaceBytes: number | null, isStorageFull: boolean): string {
   if (freeSpaceBytes === null || freeSpaceBytes >= LOW_FREE_SPACE_BYTES) return "";
@@ -33,10 +33,14 @@ export function CameraNotices({ session, children }: CameraNoticesProps): ReactE
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
       {failureMessage !== "" && (
-        <Notice tone="error" message={failureMessage} action={{ label: "Dismiss", onPress: clearFailures }} />
+        <ViewfinderNotice
+          tone="error"
+          message={failureMessage}
+          action={{ label: "Dismiss", onPress: clearFailures }}
+        />
       )}
       {storageMessage !== "" && (
-        <Notice tone={isStorageFull ? "error" : "warning"} message={storageMessage} />
+        <ViewfinderNotice tone={isStorageFull ? "error" : "warning"} message={storageMessage} />
       )}
       {children}
     </ScrollView>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "../../components/Notice";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
 import { OverlayLabel } from "./OverlayLabel";
 import type { InterruptionCause } from "./useRecording";
 import type { VideoAudio } from "./useVideoAudio";
+import { ViewfinderNotice } from "./ViewfinderNotice";
 
 const INTERRUPTION_MESSAGES: Record<InterruptionCause, string> = {
   background: "Recording stopped when you left the app.",
@@ -23,7 +23,7 @@ export function InterruptionNotice({ cause, onDismiss }: InterruptionNoticeProps
   const message = cause && `${INTERRUPTION_MESSAGES[cause]} The video up to then was kept.`;
   useAnnouncement(message);
   if (message === null) return null;
-  return <Notice tone="warning" message={message} action={{ label: "OK", onPress: onDismiss }} />;
+  return <ViewfinderNotice tone="warning" message={message} action={{ label: "OK", onPress: onDismiss }} />;
 }
 
 /** What to know before a recording starts. */
@@ -33,7 +33,7 @@ export function VideoModeNotices({ audio }: { audio: VideoAudio }): ReactElement
     <>
       {audio === "off" && <OverlayLabel icon="microphone-off" text="No sound" />}
       {audio === "denied" && (
-        <Notice
+        <ViewfinderNotice
           tone="warning"
           icon="microphone-off"
           message="No sound: microphone access is off."
