@@ -1,3 +1,4 @@
+import "./browser/coveredScreens.css";
 import "./browser/textInputPolyfill";
 
 import { registerRootComponent } from "expo";
