@@ -3,7 +3,7 @@ import { Camera } from "expo-camera";
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { Linking } from "react-native";
 
-import type { PermissionName, Permissions } from "../types/device";
+import type { PermissionName, Permissions, PermissionStatus } from "../types/device";
 
 interface PermissionMethods {
   get(): Promise<PermissionResponse>;
@@ -24,9 +24,10 @@ const requestedNames = new Set<PermissionName>();
 
 export const permissions: Permissions = {
   async getStatus(name) {
-    const { status, canAskAgain } = await PERMISSION_METHODS[name].get();
+    const response = await PERMISSION_METHODS[name].get();
+    const status: PermissionStatus = response.status;
     // Android ends the process when an "Only this time" grant expires, and then reports the permission as denied.
-    const isPromptDue = status === "denied" && canAskAgain && !requestedNames.has(name);
+    const isPromptDue = status === "denied" && response.canAskAgain && !requestedNames.has(name);
     return isPromptDue ? "undetermined" : status;
   },
 

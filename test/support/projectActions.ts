@@ -6,7 +6,7 @@ import { buildProject } from "./builders";
 import { renderApp } from "./renderApp";
 import { createTestDevice, type TestDevice } from "./testDevice";
 import { launchStore } from "./testStore";
-import { pressButton, type User } from "./userActions";
+import { pressButton } from "./userActions";
 
 export async function setUpProjects(overridesList: Partial<Project>[]) {
   const device = createTestDevice();
