@@ -66,6 +66,11 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
     };
   }, [isVisible]);
 
+  // BottomSheetModal ignores `dismiss` until its opening animation has begun, and opens regardless.
+  function dismissIfHidden(snapIndex: number): void {
+    if (snapIndex >= 0 && !isOpenRef.current) modalRef.current?.dismiss();
+  }
+
   function handleModalDismiss(): void {
     if (!isOpenRef.current) return;
     isOpenRef.current = false;
@@ -75,6 +80,7 @@ function SheetPresentation({ isVisible, onDismiss, ...contentProps }: SheetProps
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={dismissIfHidden}
       onDismiss={handleModalDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
