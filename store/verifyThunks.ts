@@ -1,5 +1,5 @@
 import { applyVerification } from "../domain/integrity";
-import { verifyCapture } from "../services/integrityService";
+import { readOriginal, verifyCapture, type HashInput } from "../services/integrityService";
 import { runForEach } from "../services/tasks";
 import type { Verification } from "../types/records";
 import type { TaskOptions } from "../types/tasks";
@@ -33,12 +33,12 @@ export function verifyCaptures(
     };
 
     const captures = selectCapturesByIds(getState(), ids);
-    let nextVerification: Promise<Verification> | undefined;
+    let nextInput: Promise<HashInput | null> | undefined;
     await runForEach(device.clock, captures, options, async (capture) => {
-      const verification = nextVerification ?? verifyCapture(device, capture);
+      const verification = verifyCapture(device, capture, nextInput);
       // The next file is read off the JavaScript thread while this one is hashed.
       const nextCapture = captures[verifications.length + 1];
-      nextVerification = nextCapture && verifyCapture(device, nextCapture);
+      nextInput = nextCapture && readOriginal(device, nextCapture);
       verifications.push(await verification);
       if (verifications.length - storedCount >= RESULT_BATCH_SIZE) storeBatch();
     });
