@@ -16,6 +16,7 @@ import { createFakeFileStore, type FakeFileStore } from "./fakes/fakeFileStore";
 import { createFakeKeyValueStore } from "./fakes/fakeKeyValueStore";
 import { createFakeLocation } from "./fakes/fakeLocation";
 import { createFakePermissions } from "./fakes/fakePermissions";
+import { createPendingPromise } from "./faults";
 import { createSiteFix } from "./sampleData/sampleSites";
 import type { Scenario } from "./scenarios";
 
@@ -23,10 +24,6 @@ const FIX_INTERVAL_MS = 10_000;
 
 export interface PreviewDevice extends DeviceServices {
   fileStore: FakeFileStore;
-}
-
-function createPendingPromise(): Promise<never> {
-  return new Promise(() => undefined);
 }
 
 function createPreviewPermissions(scenarios: Scenario[], isFirstLaunch: boolean): Permissions {

@@ -3,6 +3,7 @@ import { loadCameraFeed } from "./browser/cameraFeed";
 import { openStorageMirror } from "./browser/storageMirror";
 import { applyStorageScenario, createPreviewDevice } from "./createPreviewDevice";
 import { installDevHooks } from "./devHooks";
+import { injectFaults } from "./faults";
 import { seedSampleData } from "./sampleData/seedSampleData";
 import type { Scenario } from "./scenarios";
 
@@ -17,5 +18,5 @@ export async function launchPreview(scenarios: Scenario[]): Promise<DeviceServic
   applyStorageScenario(device.fileStore, scenarios);
   await mirror.startWriting();
   installDevHooks(device, feed);
-  return device;
+  return injectFaults(device, scenarios);
 }

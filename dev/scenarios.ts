@@ -11,6 +11,11 @@ export const SCENARIO_LABELS = {
   "microphone-denied": "Microphone denied",
   "low-storage": "Low storage",
   "storage-full": "Storage full",
+  "load-slow": "Captures never load",
+  "load-failed": "Captures fail to load",
+  "save-slow": "Saving never ends",
+  "save-failed": "Saving is refused",
+  "delete-failed": "Deleting is refused",
 };
 
 export type Scenario = keyof typeof SCENARIO_LABELS;

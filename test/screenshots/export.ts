@@ -46,6 +46,13 @@ async function createReportUntil(page: Page, heading: string) {
   await page.getByRole("heading", { name: heading }).waitFor({ timeout: 60_000 });
 }
 
+async function saveArchiveUntil(page: Page, dialogName: string) {
+  await openKitchenProject(page);
+  await createExport(page, "ZIP");
+  await getButton(page, "Save to folder").click();
+  await waitForDialog(page, dialogName);
+}
+
 export const screenStates: ScreenState[] = [
   { name: "options", steps: openReportOptions },
   { name: "progress", steps: startPendingReport },
@@ -65,6 +72,22 @@ export const screenStates: ScreenState[] = [
     },
   },
   { name: "archive-options", steps: openOptionsAfterArchive },
+  {
+    name: "archive-parts",
+    scenario: "large-library",
+    async steps(page) {
+      await openKitchenProject(page);
+      await openExport(page, "ZIP");
+      await getButton(page, "Create ZIP").click();
+      await waitForDialog(page, /^This archive needs \d+ parts$/);
+    },
+  },
+  { name: "saving", scenario: "save-slow", steps: (page) => saveArchiveUntil(page, "Saving") },
+  {
+    name: "save-failed",
+    scenario: "save-failed",
+    steps: (page) => saveArchiveUntil(page, "Couldn’t save to that folder"),
+  },
   { name: "recent-actions", steps: openRecentExport },
   {
     name: "delete-recent",

@@ -68,6 +68,16 @@ export const screenStates: ScreenState[] = [
       await shareUntilDialog(page, "Nothing to share");
     },
   },
+  {
+    name: "save-failed",
+    scenario: "save-failed",
+    async steps(page) {
+      await openCaptureDetail(page);
+      await openSheet(page, "Save");
+      await getButton(page, "Save to device").click();
+      await waitForDialog(page, "Couldn’t save 1 photo");
+    },
+  },
   { name: "selection", steps: openSheetForSelection },
   {
     name: "left-out",
