@@ -2,6 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
 import { imageTools } from "../../adapters/imageTools";
 
@@ -30,15 +31,19 @@ function mockManipulator(sourceSize: object, saveError?: Error) {
     return { uri: file.uri, ...savedSize };
   };
   const context = trackObject({
-    resize(newSize: object) {
+    resize: jest.fn((newSize: object): object => {
       size = newSize;
       return context;
-    },
+    }),
     renderAsync: async () => trackObject({ ...size, saveAsync: saveImage.bind(null, size) }),
   });
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   return liveObjects;
 }
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
 
 test.each([
   [
@@ -59,6 +64,20 @@ test.each([
   expect(await imageTools.resize(SOURCE_URI, DESTINATION_URI, 400, 0.8)).toEqual(expectedSize);
   expect(new File(DESTINATION_URI).exists).toBe(true);
   expect(liveObjects.size).toBe(0);
+});
+
+test("shrinks by at most half in each step", async () => {
+  mockManipulator({ width: 4000, height: 3000 });
+
+  await imageTools.resize(SOURCE_URI, DESTINATION_URI, 400, 0.8);
+
+  const { resize } = jest.mocked(ImageManipulator.manipulate).mock.results.at(-1)!.value;
+  expect(resize.mock.calls.flat()).toEqual([
+    { width: 2000, height: 1500 },
+    { width: 1000, height: 750 },
+    { width: 500, height: 375 },
+    { width: 400, height: 300 },
+  ]);
 });
 
 test("releases its bitmaps when saving fails", async () => {
@@ -82,5 +101,16 @@ test.each([false, true])("shows the file itself, uncached, with isFullResolution
     source: { uri: SOURCE_URI },
     cachePolicy: "none",
     allowDownscaling: !isFullResolution,
+  });
+});
+
+test("limits a full-resolution bitmap to 4096 px on Android", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+
+  render(<imageTools.ImageView uri={SOURCE_URI} contentFit="contain" style={null} isFullResolution />);
+
+  expect(screen.UNSAFE_getByType(Image).props).toMatchObject({
+    source: { uri: SOURCE_URI, width: 4096, height: 4096 },
+    allowDownscaling: true,
   });
 });
