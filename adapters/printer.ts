@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import pTimeout from "p-timeout";
 
@@ -24,6 +25,8 @@ export const printer: Printer = {
   },
 
   async previewPdf(uri) {
+    // The system may clear the cache. Android reads the file after resolving, and crashes if it is missing.
+    if (!new File(uri).exists) throw new Error(`PDF does not exist: ${uri}`);
     try {
       await printAsync({ uri });
     } catch (error) {

@@ -8,9 +8,15 @@ jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.f
 
 const A4 = { widthPt: 595.28, heightPt: 841.89 };
 const DESTINATION_URI = `${Paths.document.uri}exports/Deck.pdf`;
+const report = new File(Paths.cache, "report.pdf");
+
+beforeEach(() => {
+  report.write("%PDF");
+});
 
 afterEach(() => {
   jest.useRealTimers();
+  jest.resetAllMocks();
 });
 
 test("renders at a fixed text size and moves the PDF to the destination", async () => {
@@ -40,11 +46,18 @@ test("times out a job that never settles", async () => {
 test("resolves when the user closes the iOS preview", async () => {
   jest.mocked(printAsync).mockRejectedValue(createNativeError("ERR_PRINT_INCOMPLETE"));
 
-  await expect(printer.previewPdf(DESTINATION_URI)).resolves.toBeUndefined();
+  await expect(printer.previewPdf(report.uri)).resolves.toBeUndefined();
 });
 
 test("rejects when the preview cannot open the file", async () => {
   jest.mocked(printAsync).mockRejectedValue(createNativeError("ERR_INVALID_URL"));
 
-  await expect(printer.previewPdf(DESTINATION_URI)).rejects.toThrow("ERR_INVALID_URL");
+  await expect(printer.previewPdf(report.uri)).rejects.toThrow("ERR_INVALID_URL");
+});
+
+test("rejects a missing file without opening the preview", async () => {
+  report.delete();
+
+  await expect(printer.previewPdf(report.uri)).rejects.toThrow("does not exist");
+  expect(printAsync).not.toHaveBeenCalled();
 });
