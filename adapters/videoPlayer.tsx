@@ -1,7 +1,7 @@
-import { useEvent } from "expo";
-import { useVideoPlayer, VideoView as NativeVideoView } from "expo-video";
+import { useVideoPlayer, type VideoPlayerStatus, VideoView as NativeVideoView } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
 
 import type { VideoPlayer, VideoViewProps } from "../types/media";
 import { fileStore } from "./fileStore";
@@ -10,12 +10,20 @@ import { readMovieHeader } from "./movieHeader";
 function VideoView({ uri, isActive, style, onError }: VideoViewProps): ReactElement {
   // The hook releases the player on unmount and when `uri` changes.
   const player = useVideoPlayer(uri);
-  const { status } = useEvent(player, "statusChange", { status: player.status });
-  const reportError = useEffectEvent(() => onError?.());
+  const checkStatus = useEffectEvent((status: VideoPlayerStatus) => {
+    // iOS can fail a player in the background, and reloads it before the app is active again.
+    if (status === "error" && AppState.currentState === "active") onError?.();
+  });
 
   useEffect(() => {
-    if (status === "error") reportError();
-  }, [status]);
+    const subscriptions = [
+      player.addListener("statusChange", ({ status }) => checkStatus(status)),
+      AppState.addEventListener("change", () => checkStatus(player.status)),
+    ];
+    // The player starts loading during the render, so it may have failed already.
+    checkStatus(player.status);
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [player]);
 
   useEffect(() => {
     if (!isActive) player.pause();
