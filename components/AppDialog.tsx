@@ -22,7 +22,7 @@ export interface AppDialogProps {
   /** Buttons, stacked with the main one first. They stay in view while the content scrolls. */
   actions: ReactNode;
   /** Called on Back. A tap outside does nothing, so the second tap of a double tap cannot close the dialog. */
-  onDismiss: () => void;
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 

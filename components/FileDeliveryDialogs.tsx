@@ -17,8 +17,17 @@ const OFFER_MESSAGES: Record<UnsavedFiles["reason"], string> = {
 /** The progress and the share sheet offer of `useFileDelivery`. */
 export function FileDeliveryDialogs({ delivery }: { delivery: FileDelivery }): ReactElement {
   const { saveProgress, cancelSave, shareSheetOffer } = delivery;
-  if (shareSheetOffer === null)
-    return <ProgressDialog title="Saving" progress={saveProgress} onCancel={cancelSave} />;
+  if (shareSheetOffer === null) {
+    // A native copy cannot be interrupted, so Cancel only skips the files after the current one.
+    const hasQueuedFiles = saveProgress !== null && saveProgress.completedCount + 1 < saveProgress.totalCount;
+    return (
+      <ProgressDialog
+        title="Saving"
+        progress={saveProgress}
+        onCancel={hasQueuedFiles ? cancelSave : undefined}
+      />
+    );
+  }
 
   const { reason, files } = shareSheetOffer.details;
   const isDirectory = reason === "directoryFailed";

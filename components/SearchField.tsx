@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { spacing } from "../constants/theme";
+import { colors, spacing } from "../constants/theme";
 import { AppIconButton } from "./AppIconButton";
 import { TextField } from "./TextField";
 
@@ -44,7 +44,8 @@ export function SearchField({ query, onChange, style, ...inputProps }: SearchFie
 export function SearchToggle({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }): ReactElement {
   return (
     <AppIconButton
-      icon={isOpen ? "magnify-close" : "magnify"}
+      icon="magnify"
+      color={isOpen ? colors.primary : undefined}
       label={isOpen ? "Close search" : "Search"}
       onPress={onPress}
     />

@@ -13,6 +13,7 @@ import { colors, MIN_TOUCH_SIZE, radii, spacing, typography } from "../constants
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { SheetOpenContext } from "../hooks/usePressGuard";
 import { AppText } from "./AppText";
+import { FieldLabel } from "./FieldLabel";
 import { Icon } from "./Icon";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -64,14 +65,7 @@ export function TextField({
     <View style={[styles.field, style]}>
       {(!isLabelHidden || hasCounter) && (
         <View style={styles.labelRow}>
-          <AppText variant="label" style={styles.text}>
-            {!isLabelHidden && label}
-            {isOptional && (
-              <AppText variant="bodySmall" color={colors.secondaryText}>
-                {" (optional)"}
-              </AppText>
-            )}
-          </AppText>
+          <FieldLabel text={isLabelHidden ? "" : label} isOptional={isOptional} style={styles.text} />
           {hasCounter && (
             <AppText
               variant="caption"

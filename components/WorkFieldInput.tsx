@@ -4,8 +4,8 @@ import { Platform, StyleSheet, View } from "react-native";
 import { MAX_FIELD_VALUE_LENGTH } from "../constants/limits";
 import { spacing } from "../constants/theme";
 import type { WorkFieldDef } from "../types/records";
-import { AppText } from "./AppText";
 import { Chip } from "./Chip";
+import { FieldLabel } from "./FieldLabel";
 import { Notice } from "./Notice";
 import { TextField } from "./TextField";
 
@@ -17,16 +17,17 @@ interface WorkFieldInputProps {
   /** Input text: see `formatFieldInput` and `parseFieldInput`. */
   value: string;
   error?: string | null;
+  isOptional?: boolean;
   onChange: (value: string) => void;
 }
 
-function ChoiceInput({ field, value, error, onChange }: WorkFieldInputProps): ReactElement {
+function ChoiceInput({ field, value, error, isOptional, onChange }: WorkFieldInputProps): ReactElement {
   const choices = field.choices ?? [];
   // A stored value stays visible after its choice is removed from the project.
   const options = value === "" || choices.includes(value) ? choices : [...choices, value];
   return (
     <View>
-      <AppText variant="label">{field.label}</AppText>
+      <FieldLabel text={field.label} isOptional={isOptional} />
       <View role="radiogroup" aria-label={field.label} style={styles.chips}>
         {options.map((option) => (
           <Chip
@@ -45,13 +46,14 @@ function ChoiceInput({ field, value, error, onChange }: WorkFieldInputProps): Re
 
 /** The input for one work field's value. Pressing the selected choice clears it. */
 export function WorkFieldInput(props: WorkFieldInputProps): ReactElement {
-  const { field, value, error, onChange } = props;
+  const { field, value, error, isOptional, onChange } = props;
   if (field.type === "choice") return <ChoiceInput {...props} />;
   return (
     <TextField
       label={field.label}
       value={value}
       error={error}
+      isOptional={isOptional}
       characterLimit={MAX_FIELD_VALUE_LENGTH}
       keyboardType={field.type === "number" ? NUMBER_KEYBOARD_TYPE : "default"}
       autoCorrect={false}

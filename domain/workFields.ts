@@ -28,6 +28,15 @@ export function toLabeledValues(entries: readonly FieldEntry[]): LabeledValues {
   };
 }
 
+/** Like `toLabeledValues`, in the order of `workFields`. Entries that have no definition come last. */
+export function toOrderedValues(
+  workFields: readonly WorkFieldDef[],
+  entries: readonly FieldEntry[],
+): LabeledValues {
+  const emptyEntries = workFields.map(({ key, label }) => ({ key, label, value: "" }));
+  return toLabeledValues([...emptyEntries, ...entries]);
+}
+
 function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
   return workFields.map(({ key, label, defaultValue }) => ({ key, label, value: defaultValue ?? "" }));
 }

@@ -3,12 +3,13 @@ import { shallowEqual } from "react-redux";
 import { sortNewestFirst } from "../domain/captureOrder";
 import { trimToNull } from "../domain/text";
 import { createTimestamp } from "../domain/timestamps";
-import { type FieldEntry, listFieldEntries, toLabeledValues } from "../domain/workFields";
+import { type FieldEntry, listFieldEntries, toOrderedValues } from "../domain/workFields";
 import type { Capture, CaptureTag } from "../types/records";
 import { regenerateFileName, selectExpandedName } from "./captureNaming";
 import { capturesUpdated, selectCapturesByIds } from "./capturesSlice";
 import { syncPairProjects } from "./pairThunks";
 import { selectPresetById } from "./presetsSlice";
+import { selectProjectById } from "./projectsSlice";
 import { seqsRetired } from "./retiredSeqsSlice";
 import type { AppThunk, RootState } from "./types";
 
@@ -42,9 +43,10 @@ function applyEdit(state: RootState, capture: Capture, edit: CaptureEdit): Captu
     tag = capture.tag,
     note = capture.note,
   } = edit;
+  const workFields = selectProjectById(state, projectId)?.workFields ?? [];
   return {
     ...applyPreset(state, capture, presetId),
-    ...toLabeledValues([...listFieldEntries(capture), ...(edit.fields ?? [])]),
+    ...toOrderedValues(workFields, [...listFieldEntries(capture), ...(edit.fields ?? [])]),
     projectId,
     tag,
     note: trimToNull(note),

@@ -79,7 +79,7 @@ export function WorkFieldSheet({
             {field ? (
               <AppButton label="Remove field" variant="dangerText" onPress={onRemove} />
             ) : (
-              <AppButton label="Cancel" variant="text" onPress={requestClose} />
+              <AppButton label="Cancel" variant="tonal" onPress={requestClose} />
             )}
             <AppButton label="Done" onPress={saveField} />
           </ButtonRow>
@@ -108,11 +108,12 @@ export function WorkFieldSheet({
           <WorkFieldInput
             field={{
               key: "default",
-              label: "Starts as (optional)",
+              label: "Starts as",
               type: draft.type,
               choices: draft.choices,
               defaultValue: null,
             }}
+            isOptional
             value={isChoice && !draft.choices.includes(draft.defaultValue) ? "" : draft.defaultValue}
             error={shownErrors?.defaultValue}
             onChange={(defaultValue) => setDraft({ ...draft, defaultValue })}

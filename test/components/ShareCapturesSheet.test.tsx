@@ -192,6 +192,16 @@ describe("a mismatched original", () => {
 });
 
 describe("Save", () => {
+  test("offers no Cancel while the only file is being saved", async () => {
+    const { device, pressButton } = await openShareSheet("save", ["video"]);
+    jest.spyOn(device.mediaLibrary, "save").mockReturnValueOnce(createDeferred().promise);
+
+    await pressButton("Save to device");
+
+    await screen.findByRole("heading", { name: "Saving" });
+    expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  });
+
   test("adds the files to the media library and says so", async () => {
     const { device, pressButton } = await openShareSheet("save", ["photo", "video"]);
 

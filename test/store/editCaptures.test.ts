@@ -55,6 +55,25 @@ test("filling in a field regenerates the file name", async () => {
   expect(applyEdit({ fields: [{ key: "room", label: "Room", value: "Hall" }] }).fileName).toBe("Hall_1.jpg");
 });
 
+test("a field that is filled in later takes its position in the project's order", async () => {
+  const { store, applyEdit } = await setUpCapture({
+    fieldValues: { permit: "E-1" },
+    fieldLabels: { permit: "Permit" },
+  });
+  const workFields = ["Room", "Permit"].map((label) => ({
+    key: label.toLowerCase(),
+    label,
+    type: "text" as const,
+    choices: null,
+    defaultValue: null,
+  }));
+  store.dispatch(projectSaved(buildProject({ id: "loft", name: "Loft", workFields })));
+
+  const capture = applyEdit({ projectId: "loft", fields: [{ key: "room", label: "Room", value: "Hall" }] });
+
+  expect(Object.keys(capture.fieldValues)).toEqual(["room", "permit"]);
+});
+
 test("changing the preset applies its template", async () => {
   const { store, applyEdit } = await setUpCapture();
   store.dispatch(presetSaved(buildPreset({ id: "electrical", filenameTemplate: "{preset}_{seq}" })));
