@@ -1,7 +1,9 @@
 import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import pTimeout from "p-timeout";
+import { Platform } from "react-native";
 
+import { MAX_REPORT_HTML_BYTES } from "../constants/limits";
 import type { Printer } from "../types/device";
 import { fileStore } from "./fileStore";
 import { hasErrorCode } from "./nativeErrors";
@@ -9,8 +11,18 @@ import { hasErrorCode } from "./nativeErrors";
 /** expo-print never settles if its web view's process is terminated. */
 const PRINT_TIMEOUT_MS = 180_000;
 
+/** Android's web view loads the HTML as a base64 data URL, and drops one over 20 MiB without an error. */
+const ANDROID_MAX_HTML_BYTES = 15_500_000;
+
 export const printer: Printer = {
+  get maxHtmlBytes() {
+    return Platform.OS === "android" ? ANDROID_MAX_HTML_BYTES : MAX_REPORT_HTML_BYTES;
+  },
+
   async printToFile(html, pageSize, destinationUri) {
+    if (Platform.OS === "android" && new TextEncoder().encode(html).length > ANDROID_MAX_HTML_BYTES) {
+      throw new Error(`html exceeds maxHtmlBytes (${ANDROID_MAX_HTML_BYTES})`);
+    }
     const printing = printToFileAsync({
       html,
       // Android takes whole points only.

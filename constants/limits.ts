@@ -17,6 +17,8 @@ export const MAX_PROJECT_NAME_LENGTH = 80;
 
 /** Videos do not count. */
 export const MAX_REPORT_PHOTO_COUNT = 200;
+/** A platform's printer may accept less. */
+export const MAX_REPORT_HTML_BYTES = 30_000_000;
 /** Applies to a report's title, company and author. */
 export const MAX_COVER_NAME_LENGTH = 80;
 /** Applies to a work field's value or choice, and to a project's client and site address. */

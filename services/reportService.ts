@@ -1,7 +1,7 @@
 import { applyVerification } from "../domain/integrity";
 import { listContainedPairs } from "../domain/pairs";
 import { NO_PROJECT_LABEL } from "../domain/projects";
-import { COVER_SHARE_COUNT, ImageBudget } from "../domain/report/imageBudget";
+import { COVER_SHARE_COUNT, getImageBudgetBytes, ImageBudget } from "../domain/report/imageBudget";
 import { chooseCoverCapture, sortForReport } from "../domain/report/selection";
 import { getStampContent, type StampNames } from "../domain/stamp";
 import { createTimestamp, type TimeFormat } from "../domain/timestamps";
@@ -9,7 +9,7 @@ import type { DeviceServices } from "../types/device";
 import type { Capture, ComparePair, StampField, Verification } from "../types/records";
 import type { Report, ReportEntry, ReportOptions, ReportPair } from "../types/report";
 import type { TaskOptions } from "../types/tasks";
-import { assertNotAborted } from "./abortSignals";
+import { assertNotAborted, rejectOnAbort } from "./abortSignals";
 import { verifyCapture } from "./integrityService";
 import { createReportImage } from "./reportImageService";
 import { runForEach, tryOperation } from "./tasks";
@@ -42,7 +42,7 @@ async function createEntries(
   const skippedCaptures: Capture[] = [];
 
   await runForEach(device.clock, sortForReport(source.captures), taskOptions, async (storedCapture) => {
-    const verification = await verifyCapture(device, storedCapture);
+    const verification = await rejectOnAbort(verifyCapture(device, storedCapture), taskOptions.signal);
     source.onVerified(verification);
     const capture = applyVerification(storedCapture, verification);
     const names = source.getNames(capture);
@@ -103,7 +103,7 @@ export async function prepareReport(
   const pairs = options.hasPairs ? listContainedPairs(source.pairs, captures) : [];
   const shareCount = captures.length + 2 * pairs.length + (options.hasCover ? COVER_SHARE_COUNT : 0);
   const context = {
-    budget: new ImageBudget(shareCount),
+    budget: new ImageBudget(getImageBudgetBytes(device.printer.maxHtmlBytes), shareCount),
     workDirectoryUri: createTemporaryDirectoryUri(device),
   };
   try {

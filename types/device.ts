@@ -53,6 +53,8 @@ export interface PageSize {
 }
 
 export interface Printer {
+  /** The size in UTF-8 of the largest document that `printToFile` accepts. */
+  readonly maxHtmlBytes: number;
   /** Renders `html` without margins to a PDF at `destinationUri`. Callers make one call at a time. */
   printToFile(html: string, pageSize: PageSize, destinationUri: string): Promise<void>;
   /** Shows the PDF in the platform's print preview. The file must outlive the call: Android resolves at once. */

@@ -1,3 +1,4 @@
+import { MAX_REPORT_HTML_BYTES } from "../../constants/limits";
 import type { Printer } from "../../types/device";
 import type { FileStore } from "../../types/storage";
 import { readBlob, writeBlob } from "./blobs";
@@ -5,6 +6,7 @@ import { readBlob, writeBlob } from "./blobs";
 /** A page cannot print to a file, so server/printHandler.js does it with headless Chromium. */
 export function createBrowserPrinter(fileStore: FileStore): Printer {
   return {
+    maxHtmlBytes: MAX_REPORT_HTML_BYTES,
     async printToFile(html, pageSize, destinationUri) {
       const response = await fetch("/print", { method: "POST", body: JSON.stringify({ html, ...pageSize }) });
       if (!response.ok) {

@@ -1,5 +1,8 @@
-/** As base64 this is 26 MB, which leaves 4 MB of a 30 MB document for the fonts and the text. */
-export const IMAGE_BUDGET_BYTES = 19_500_000;
+import { MAX_REPORT_HTML_BYTES } from "../../constants/limits";
+
+/** The part of a document that is reserved for the fonts and the text. */
+const TEXT_RESERVE_BYTES = 4_000_000;
+const BASE64_EXPANSION = 4 / 3;
 
 /** The cover photo is printed about four times as large as any other. */
 export const COVER_SHARE_COUNT = 4;
@@ -13,11 +16,17 @@ const BYTES_PER_SQUARED_SIDE = 0.118;
 const MAX_IMAGE_BYTES = 1_000_000;
 const WORKING_SPACE_BYTES = 10_000_000;
 
-/** Divides IMAGE_BUDGET_BYTES into shares. An image takes one share each time that the document embeds it. */
-export class ImageBudget {
-  private remainingBytes = IMAGE_BUDGET_BYTES;
+/** Returns the total size of the JPEGs that fit in a document of `maxHtmlBytes`. */
+export function getImageBudgetBytes(maxHtmlBytes: number): number {
+  return Math.floor((maxHtmlBytes - TEXT_RESERVE_BYTES) / BASE64_EXPANSION);
+}
 
-  constructor(private remainingShareCount: number) {}
+/** Divides a byte budget into shares. An image takes one share each time that the document embeds it. */
+export class ImageBudget {
+  constructor(
+    private remainingBytes: number,
+    private remainingShareCount: number,
+  ) {}
 
   /** Includes what earlier images left unused. */
   getShareBytes(): number {
@@ -38,5 +47,8 @@ export function getImageSidePx(maxBytes: number): number {
 
 /** Returns the free space that a report needs. A move may copy the PDF, so it counts twice. */
 export function estimateReportBytes(captureCount: number): number {
-  return WORKING_SPACE_BYTES + 2 * Math.min(IMAGE_BUDGET_BYTES, captureCount * MAX_IMAGE_BYTES);
+  return (
+    WORKING_SPACE_BYTES +
+    2 * Math.min(getImageBudgetBytes(MAX_REPORT_HTML_BYTES), captureCount * MAX_IMAGE_BYTES)
+  );
 }

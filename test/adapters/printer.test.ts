@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
+import { Platform } from "react-native";
 
 import { printer } from "../../adapters/printer";
 import { createNativeError } from "./nativeError";
@@ -17,6 +18,7 @@ beforeEach(() => {
 afterEach(() => {
   jest.useRealTimers();
   jest.resetAllMocks();
+  jest.restoreAllMocks();
 });
 
 test("renders at a fixed text size and moves the PDF to the destination", async () => {
@@ -31,6 +33,22 @@ test("renders at a fixed text size and moves the PDF to the destination", async 
   );
   expect(await new File(DESTINATION_URI).text()).toBe("%PDF");
   expect(output.exists).toBe(false);
+});
+
+test("on Android, the largest document fits in a data URL of 20 MiB", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  // Android's base64 has a line break after every 76 characters.
+  const dataUrlLength = printer.maxHtmlBytes * (4 / 3) * (77 / 76);
+
+  expect(dataUrlLength).toBeLessThan(20 * 1024 * 1024);
+});
+
+test("on Android, rejects a document that the web view would drop", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const html = "é".repeat(printer.maxHtmlBytes / 2 + 1);
+
+  await expect(printer.printToFile(html, A4, DESTINATION_URI)).rejects.toThrow("maxHtmlBytes");
+  expect(printToFileAsync).not.toHaveBeenCalled();
 });
 
 test("times out a job that never settles", async () => {

@@ -161,21 +161,36 @@ test("replaces a missing cover photo and omits its pair", async () => {
   expect(getHtml()).not.toContain("Before and After");
 });
 
-test("stays within 30 MB when noisy photos are repeated in many pairs", async () => {
-  const { device, store, captures, addToProject, runReport, getHtml } = await setUpProject(0);
-  const noisyPhoto = await createNoisyJpeg(1200, 1600);
-  for (let index = 0; index < 2; index += 1) {
-    device.camera.queuePhoto(noisyPhoto);
-    await addToProject();
-  }
-  for (let index = 0; index < 100; index += 1) {
-    store.dispatch(pairSaved(buildPair({ beforeId: captures[0].id, afterId: captures[1].id })));
-  }
+test.each([15_500_000, 30_000_000])(
+  "stays within a printer limit of %d bytes when noisy photos are repeated in many pairs",
+  async (maxHtmlBytes) => {
+    const { device, store, captures, addToProject, runReport, getHtml } = await setUpProject(0);
+    device.printer.maxHtmlBytes = maxHtmlBytes;
+    const noisyPhoto = await createNoisyJpeg(1200, 1600);
+    for (let index = 0; index < 2; index += 1) {
+      device.camera.queuePhoto(noisyPhoto);
+      await addToProject();
+    }
+    for (let index = 0; index < 100; index += 1) {
+      store.dispatch(pairSaved(buildPair({ beforeId: captures[0].id, afterId: captures[1].id })));
+    }
 
-  await runReport({ hasCover: true });
+    await runReport({ hasCover: true });
 
-  expect(extractHtmlImages(getHtml())).toHaveLength(203);
-  expect(Buffer.byteLength(getHtml())).toBeLessThan(30_000_000);
+    expect(extractHtmlImages(getHtml())).toHaveLength(203);
+    expect(Buffer.byteLength(getHtml())).toBeLessThan(maxHtmlBytes);
+  },
+);
+
+test("an abort does not wait for the current hash", async () => {
+  const { device, runReport } = await setUpProject(1);
+  const controller = new AbortController();
+  jest.spyOn(device.hasher, "hashBytes").mockImplementation(() => {
+    controller.abort();
+    return new Promise(() => undefined);
+  });
+
+  await expect(runReport({}, { signal: controller.signal })).rejects.toThrow("aborted");
 });
 
 describe("the photo limit", () => {

@@ -1,22 +1,24 @@
 import {
   estimateReportBytes,
+  getImageBudgetBytes,
   getImageSidePx,
-  IMAGE_BUDGET_BYTES,
   ImageBudget,
 } from "../../../domain/report/imageBudget";
 
+const IMAGE_BUDGET_BYTES = getImageBudgetBytes(30_000_000);
+
 test("gives each of 200 photos about 900 pixels", () => {
-  const sidePx = getImageSidePx(new ImageBudget(200).getShareBytes());
+  const sidePx = getImageSidePx(new ImageBudget(IMAGE_BUDGET_BYTES, 200).getShareBytes());
 
   expect(Math.abs(sidePx - 900)).toBeLessThan(25);
 });
 
 test("gives the photos of a short report 1800 pixels", () => {
-  expect(getImageSidePx(new ImageBudget(20).getShareBytes())).toBe(1800);
+  expect(getImageSidePx(new ImageBudget(IMAGE_BUDGET_BYTES, 20).getShareBytes())).toBe(1800);
 });
 
 test("passes the bytes that an image leaves unused to the later images", () => {
-  const budget = new ImageBudget(4);
+  const budget = new ImageBudget(IMAGE_BUDGET_BYTES, 4);
 
   budget.spendShares(2, 1000);
 

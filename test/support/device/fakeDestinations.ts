@@ -1,5 +1,6 @@
 import { posix } from "node:path";
 
+import { MAX_REPORT_HTML_BYTES } from "../../../constants/limits";
 import type { FakeFileStore } from "../../../dev/fakes/fakeFileStore";
 import type { PageSize, SharedFile } from "../../../types/device";
 import { createDeferred } from "../deferred";
@@ -79,6 +80,7 @@ export function createFakeDirectoryPicker(fileStore: FakeFileStore) {
 export function createFakePrinter(fileStore: FakeFileStore) {
   let isPrinting = false;
   const printer = {
+    maxHtmlBytes: MAX_REPORT_HTML_BYTES,
     jobs: [] as { html: string; pageSize: PageSize; destinationUri: string }[],
     previewedUris: [] as string[],
     async printToFile(html: string, pageSize: PageSize, destinationUri: string) {
