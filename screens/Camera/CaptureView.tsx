@@ -46,6 +46,8 @@ export function CaptureView({ isFirstLaunch }: { isFirstLaunch: boolean }): Reac
 
   // "Take photos" and "Open camera" return to this screen, where the shutter must not start a recording.
   useFocusEffect(useCallback(() => () => setMode("photo"), []));
+  // The capture can be edited elsewhere, and a sheet that reopened afterwards would overwrite that edit.
+  useFocusEffect(useCallback(() => () => setDetailsCapture(null), []));
 
   function startCapture(cameraCall: Promise<string>): void {
     // A press can arrive while the previous capture's sheet is opening, and that sheet would cover the shutter.

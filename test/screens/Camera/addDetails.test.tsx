@@ -144,3 +144,16 @@ test("stays closed when askForDetails is off", async () => {
   await act(flushPromises);
   expect(queryDetailsSheet()).toBeNull();
 });
+
+test("the sheet does not reopen after another screen was opened over it", async () => {
+  const user = await renderApp(createTestDevice());
+  // The button is in reach only while the sheet is opening.
+  const libraryButton = screen.getByRole("button", { name: "Library" });
+  await capturePhoto(user);
+  await user.press(libraryButton);
+
+  await user.press(await screen.findByRole("button", { name: "Back" }));
+
+  await screen.findByRole("button", { name: "Take photo" });
+  expect(queryDetailsSheet()).toBeNull();
+});
