@@ -1,4 +1,5 @@
 import { applyVerification } from "../domain/integrity";
+import { rejectOnAbort } from "../services/abortSignals";
 import { readOriginal, verifyCapture, type HashInput } from "../services/integrityService";
 import { runForEach } from "../services/tasks";
 import type { Verification } from "../types/records";
@@ -39,7 +40,10 @@ export function verifyCaptures(
       // The next file is read off the JavaScript thread while this one is hashed.
       const nextCapture = captures[verifications.length + 1];
       nextInput = nextCapture && readOriginal(device, nextCapture);
-      verifications.push(await verification);
+      // A video takes seconds to hash, so an abort does not wait for it.
+      const signal = capture.kind === "video" ? options.signal : undefined;
+      const result = await rejectOnAbort(verification, signal).catch(() => null);
+      if (result !== null) verifications.push(result);
       if (verifications.length - storedCount >= RESULT_BATCH_SIZE) storeBatch();
     });
     storeBatch();
