@@ -1,8 +1,11 @@
 import type { Capture, Preset, Project } from "../types/records";
+import { parseNumberInput } from "./numbers";
 import { normalizeSearchText } from "./text";
 
 /** A shorter word would match unrelated hashes by chance. */
 const MIN_HASH_PREFIX_LENGTH = 4;
+/** The start of a hash as the app displays it, in groups of eight digits. */
+const GROUPED_HASH_PATTERN = /^([0-9a-f]{8} )+[0-9a-f]{1,8}$/;
 
 /** Returns the captures that match every word of `query`, in their order. */
 export type CaptureSearch = (captures: readonly Capture[], query: string) => readonly Capture[];
@@ -15,6 +18,19 @@ function normalizeText(text: string): string {
 /** Numbers are stored with a decimal point, so "1,5" also has to find "1.5". */
 function replaceDecimalComma(word: string): string {
   return word.replace(/(\d),(\d)/, "$1.$2");
+}
+
+/** Returns the other forms in which a number field may have stored `word`: "2.5" for "2.50". */
+function listStoredNumbers(word: string): string[] {
+  return [".", ","]
+    .map((decimalSeparator) => parseNumberInput(word, decimalSeparator))
+    .filter((number): number is string => number !== null && number !== word);
+}
+
+function filterByGroupedHash(captures: readonly Capture[], text: string): readonly Capture[] {
+  if (!GROUPED_HASH_PATTERN.test(text)) return [];
+  const prefix = text.replace(/ /g, "");
+  return captures.filter(({ sha256 }) => sha256.startsWith(prefix));
 }
 
 /**
@@ -42,17 +58,25 @@ export function createCaptureSearch(projects: readonly Project[], presets: reado
 
   function filterByWord(captures: readonly Capture[], word: string): readonly Capture[] {
     const numberWord = replaceDecimalComma(word);
+    const storedNumbers = listStoredNumbers(word);
     const canBeHash = word.length >= MIN_HASH_PREFIX_LENGTH && /^[0-9a-f]+$/.test(word);
     return captures.filter((capture) => {
       const text = getSearchText(capture);
       return (
         text.includes(word) ||
         (numberWord !== word && text.includes(numberWord)) ||
+        (storedNumbers.length > 0 &&
+          Object.values(capture.fieldValues).some((value) => storedNumbers.includes(value))) ||
         (canBeHash && capture.sha256.startsWith(word))
       );
     });
   }
 
-  return (captures, query) =>
-    normalizeSearchText(query).split(" ").filter(Boolean).reduce(filterByWord, captures);
+  return (captures, query) => {
+    const text = normalizeSearchText(query);
+    const hashMatches = filterByGroupedHash(captures, text);
+    return hashMatches.length > 0
+      ? hashMatches
+      : text.split(" ").filter(Boolean).reduce(filterByWord, captures);
+  };
 }

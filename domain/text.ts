@@ -31,12 +31,24 @@ export function trimToNull(text: string | null): string | null {
   return text?.trim() || null;
 }
 
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ł: "l",
+  ø: "o",
+  đ: "d",
+  ı: "i",
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+};
+
 /** Returns the form in which text is searched: `normalizeName`, without accents and with straight quotes. */
 export function normalizeSearchText(text: string): string {
   return normalizeName(text)
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .normalize("NFC")
+    .replace(/[łøđıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 }

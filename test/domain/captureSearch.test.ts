@@ -28,6 +28,8 @@ test.each([
   ["the file name", "20270108_site_7.JPG"],
   ["the start of the hash", "9F86"],
   ["the whole hash", CAPTURE.sha256],
+  ["the hash in groups, as it is displayed", "9F86D081 eeeeeeee ee"],
+  ["a number as it was typed, with a trailing zero", "1.50"],
   ["a straight apostrophe", "owner's"],
   ["a number with a decimal comma", "1,5"],
   ["regular expression characters", "(200"],
@@ -41,6 +43,7 @@ test.each([
   ["the word is from the middle of the hash", "d081"],
   ["the hash prefix is shorter than four characters", "9f8"],
   ["the word is the preset's former name", "wiring"],
+  ["the number is only part of a stored one", "001"],
   ["the word is the name of an absent value", "null"],
 ])("finds nothing if %s", (_description, query) => {
   expect(searchFor(query)).toEqual([]);
@@ -61,4 +64,15 @@ test("an edited record is searched by its new text", () => {
 
   expect(searchCaptures([editedCapture], "roof")).toEqual([editedCapture]);
   expect(searchCaptures([editedCapture], "panel")).toEqual([]);
+});
+
+test.each([
+  ["Łazienka", "lazienka"],
+  ["Sørensen", "sorensen"],
+  ["Straße", "strasse"],
+  ["kapı", "KAPI"],
+])("finds the note %s by %s", (note, query) => {
+  const capture = buildCapture({ note });
+
+  expect(createCaptureSearch([], [])([capture], query)).toEqual([capture]);
 });
