@@ -15,7 +15,8 @@ type Column = readonly [heading: string, getCell: (record: ArchiveRecord) => Cel
 const BYTE_ORDER_MARK = "\uFEFF";
 const LINE_ENDING = "\r\n";
 
-const DECIMAL_NUMBER = /^-?\d+(\.\d+)?$/;
+/** The form in which a number field is stored. Digits with a leading or trailing zero, such as "007", are text. */
+const STORED_NUMBER = /^-?(0|[1-9]\d*)(\.\d*[1-9])?$/;
 /** papaparse's default pattern would escape a negative number, and miss a formula that has a line break. */
 const FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@＝＋－＠\t\r\n]/;
 
@@ -77,7 +78,7 @@ function listColumns(captures: readonly Capture[], context: ArchiveContext): Col
 }
 
 function formatRows(rows: Cell[][]): string {
-  const isText = (cell: Cell): boolean => typeof cell === "string" && !DECIMAL_NUMBER.test(cell);
+  const isText = (cell: Cell): boolean => typeof cell === "string" && !STORED_NUMBER.test(cell);
   return unparse(rows, { newline: LINE_ENDING, quotes: isText, escapeFormulae: FORMULA }) + LINE_ENDING;
 }
 

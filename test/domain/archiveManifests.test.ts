@@ -53,6 +53,10 @@ test("a negative longitude and a negative number field stay unquoted numbers", (
   expect(csv).toContain(",-0.25,45.52306,-122.3,");
 });
 
+test("digits with leading zeros are quoted as text", () => {
+  expect(writeCsv([buildCaptureWithField("Serial", "00123")])).toContain(',"00123",');
+});
+
 test("a field label that is a formula stays text", () => {
   expect(parseCsv(writeCsv([buildCaptureWithField("=A1", "x")]))).toMatchObject([{ "'=A1": "x" }]);
 });
