@@ -17,15 +17,19 @@ export function getBaseName(fileName: string): string {
   return fileName.slice(0, fileName.lastIndexOf("."));
 }
 
-/** Returns a valid file name for `text`, with the first clash suffix (`_2`, `_3`, ...) that is not taken. */
+/**
+ * Returns a valid file name for `text`, with the first clash suffix (`_2`, `_3`, ...) that is not taken.
+ * `ending` follows the clash suffix, and is never truncated.
+ */
 export function createUniqueFileName(
   text: string,
   extension: string,
   isTaken: (fileName: string) => boolean = () => false,
+  ending = "",
 ): string {
   const sanitizedText = sanitizeBaseName(text);
   for (let clashNumber = 1; ; clashNumber += 1) {
-    const suffix = clashNumber === 1 ? "" : `_${clashNumber}`;
+    const suffix = (clashNumber === 1 ? "" : `_${clashNumber}`) + ending;
     const baseName = sanitizedText.slice(0, MAX_FILE_NAME_LENGTH - suffix.length) + suffix;
     const fileName = `${baseName}.${extension}`;
     if (!isTaken(fileName) && !RESERVED_BASE_NAME.test(baseName)) return fileName;

@@ -1,6 +1,6 @@
 import type { Capture } from "../types/records";
 import type { PhotoVariant, ShareOptions } from "../types/sharing";
-import { getBaseName, resolveFileNameClash } from "./fileNames";
+import { createUniqueFileName, getBaseName, resolveFileNameClash } from "./fileNames";
 import { formatCount } from "./text";
 
 /** A generous size for a JPEG of a detailed scene at the stamped copy's quality. */
@@ -19,12 +19,10 @@ export function createStagedFileName(
   photoVariant: PhotoVariant,
   takenNames: ReadonlySet<string>,
 ): string {
-  const toStagedName = (fileName: string): string =>
-    isSentStamped(capture, photoVariant) ? `${getBaseName(fileName)}_stamped.jpg` : fileName;
-  const uniqueName = resolveFileNameClash(capture.fileName, (fileName) =>
-    takenNames.has(toStagedName(fileName).toLowerCase()),
-  );
-  return toStagedName(uniqueName);
+  const isTaken = (fileName: string): boolean => takenNames.has(fileName.toLowerCase());
+  return isSentStamped(capture, photoVariant)
+    ? createUniqueFileName(getBaseName(capture.fileName), "jpg", isTaken, "_stamped")
+    : resolveFileNameClash(capture.fileName, isTaken);
 }
 
 /** Saving needs the space twice: for the staged files and for the media library's copies. */

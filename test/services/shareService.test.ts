@@ -36,13 +36,13 @@ test.each([
   expect(stagedFiles.map(({ fileName }) => fileName)).toEqual(expectedNames);
 });
 
-test("keeps the stamped suffix on a name of the maximum length", async () => {
+test("truncates a name of the maximum length to make room for the stamped suffix", async () => {
   const baseName = "a".repeat(100);
   const { stageAll } = await setUpCaptures({ fileName: `${baseName}.jpg` });
 
   const { stagedFiles } = await stageAll(STAMPED);
 
-  expect(stagedFiles[0]?.fileName).toBe(`${baseName}_stamped.jpg`);
+  expect(stagedFiles[0]?.fileName).toBe(`${baseName.slice(0, 92)}_stamped.jpg`);
 });
 
 test("does not overwrite the files of an earlier share", async () => {
