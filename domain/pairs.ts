@@ -43,6 +43,12 @@ export function listContainedPairs(
   return pairs.filter(({ beforeId, afterId }) => ids.has(beforeId) && ids.has(afterId));
 }
 
+/** Counts the pairs that have exactly one of their photos in `captures`. */
+export function countPartialPairs(pairs: readonly ComparePair[], captures: readonly Capture[]): number {
+  const ids = new Set(captures.map(({ id }) => id));
+  return pairs.filter(({ beforeId, afterId }) => ids.has(beforeId) !== ids.has(afterId)).length;
+}
+
 function getTagRank({ tag }: Capture): number {
   if (tag === null) return 0;
   return tag === "before" ? -1 : 1;

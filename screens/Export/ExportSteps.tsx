@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { DiscardDialog } from "../../components/DiscardDialog";
 import { EmptyState } from "../../components/EmptyState";
+import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { OptionsView } from "./OptionsView";
 import { PartsDialog } from "./PartsDialog";
 import { ProgressView } from "./ProgressView";
@@ -10,11 +12,18 @@ import { StoppedView } from "./StoppedView";
 import { useExportFlow } from "./useExportFlow";
 import { createRequest, useExportForm, type ExportParams } from "./useExportForm";
 
+function UnsavedCoverGuard(): ReactElement {
+  const { dialogProps } = useDiscardGuard(true);
+  return <DiscardDialog {...dialogProps} />;
+}
+
 /** Shows the current step. The form lives here, so that it survives a cancelled or failed export. */
 export function ExportSteps(params: ExportParams): ReactElement {
   const navigation = useNavigation();
   const form = useExportForm(params);
   const { step, ...flow } = useExportFlow();
+  // ProgressView has its own guard, and a finished report holds the text.
+  const hasUnsavedCover = form.hasEditedCover && step.name !== "building" && step.name !== "done";
 
   if (form.captures.length === 0) {
     return (
@@ -41,7 +50,7 @@ export function ExportSteps(params: ExportParams): ReactElement {
       case "building":
         return <ProgressView request={step.request} progress={flow.progress} onCancel={flow.cancelExport} />;
       case "done":
-        return <ResultView request={step.request} output={step.output} />;
+        return <ResultView request={step.request} output={step.output} onShowOptions={flow.showOptions} />;
       default:
         return (
           <StoppedView
@@ -58,6 +67,7 @@ export function ExportSteps(params: ExportParams): ReactElement {
     <>
       {renderStep()}
       {flow.partsConfirmation && <PartsDialog confirmation={flow.partsConfirmation} />}
+      {hasUnsavedCover && <UnsavedCoverGuard />}
     </>
   );
 }

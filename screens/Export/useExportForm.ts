@@ -27,6 +27,8 @@ export interface ExportForm {
   projectId: string | null;
   reportOptions: ReportOptions;
   setReportOptions: (options: ReportOptions) => void;
+  /** Whether the cover has typed text that no later report would start with. */
+  hasEditedCover: boolean;
 }
 
 function selectInitialIds(
@@ -62,6 +64,7 @@ export function useExportForm(params: ExportParams): ExportForm {
     [captures],
   );
   const [reportOptions, setReportOptions] = useReportOptions(projectId);
+  const [initialOptions] = useState(reportOptions);
   return {
     type,
     setType,
@@ -72,5 +75,8 @@ export function useExportForm(params: ExportParams): ExportForm {
     projectId,
     reportOptions,
     setReportOptions,
+    hasEditedCover: (["title", "client", "site"] as const).some(
+      (key) => reportOptions[key].trim() !== initialOptions[key],
+    ),
   };
 }

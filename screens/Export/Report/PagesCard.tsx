@@ -8,7 +8,7 @@ import { Notice } from "../../../components/Notice";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { spacing } from "../../../constants/theme";
-import { listContainedPairs } from "../../../domain/pairs";
+import { countPartialPairs, listContainedPairs } from "../../../domain/pairs";
 import { listUnpairedPhotos } from "../../../domain/report/selection";
 import { setLocationShown } from "../../../domain/stampFields";
 import { formatCount } from "../../../domain/text";
@@ -36,6 +36,11 @@ function formatUnpairedHint(photoCount: number): string {
   return `${formatCount(photoCount, "photo")} tagged Before or After ${verb} no pair. Only saved pairs appear side by side.`;
 }
 
+function formatPartialPairHint(pairCount: number): string {
+  const [verb, pronoun] = pairCount === 1 ? ["is", "its"] : ["are", "their"];
+  return `${formatCount(pairCount, "pair")} ${verb} left out, because only one of ${pronoun} two photos is selected.`;
+}
+
 export function PagesCard({ options, onChange, captures, projectId }: PagesCardProps): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -44,6 +49,7 @@ export function PagesCard({ options, onChange, captures, projectId }: PagesCardP
   const hasLocation = stampFields.includes("location");
   const pairs = useAppSelector(selectPairs);
   const pairCount = useMemo(() => listContainedPairs(pairs, captures).length, [pairs, captures]);
+  const partialPairCount = useMemo(() => countPartialPairs(pairs, captures), [pairs, captures]);
   const unpairedPhotos = useMemo(() => listUnpairedPhotos(pairs, captures), [pairs, captures]);
 
   function openCompare(): void {
@@ -77,6 +83,9 @@ export function PagesCard({ options, onChange, captures, projectId }: PagesCardP
           value={options.hasPairs}
           onValueChange={(hasPairs) => onChange({ hasPairs })}
         />
+        {options.hasPairs && partialPairCount > 0 && (
+          <Notice message={formatPartialPairHint(partialPairCount)} style={styles.hint} />
+        )}
         {options.hasPairs && unpairedPhotos.length > 0 && (
           <Notice
             message={formatUnpairedHint(unpairedPhotos.length)}

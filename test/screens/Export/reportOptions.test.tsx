@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { editCaptures } from "../../../store/editThunks";
-import { buildFix } from "../../support/builders";
+import { pairSaved } from "../../../store/pairsSlice";
+import { buildFix, buildPair } from "../../support/builders";
 import { findHeading, renderExport } from "../../support/exportActions";
 import { setUpExportProject } from "../../support/exportSetup";
 import { extractHtmlImages, extractHtmlText } from "../../support/reportBuilders";
@@ -31,6 +32,23 @@ test("prints the cover details", async () => {
   const { html } = await createPdf(user, device);
 
   expect(extractHtmlText(html)).toMatch(/Ortiz Electric .* Client Ana Reyes Prepared by Dana Ortiz/);
+});
+
+test("a finished report leads back to its options, with the cover details kept", async () => {
+  const { device, user } = await enterCoverDetails();
+  await createPdf(user, device);
+
+  await pressButton(user, "Back to options");
+
+  expect(await screen.findByRole("button", { name: /^Kitchen Remodel, Ana Reyes/ })).toBeOnTheScreen();
+});
+
+test("asks before closing discards typed cover details", async () => {
+  const { user } = await enterCoverDetails();
+
+  await pressButton(user, "Close");
+
+  expect(await findHeading("Discard changes?")).toBeOnTheScreen();
 });
 
 test("remembers the company and the author", async () => {
@@ -99,4 +117,14 @@ test("offers to pair tagged photos that have no pair", async () => {
   await pressButton(user, "Make a pair");
 
   expect(await findHeading("Compare")).toBeOnTheScreen();
+});
+
+test("says that a pair is left out if only one of its photos is selected", async () => {
+  const { device, store, captures } = await setUpExportProject(1);
+  const otherCapture = await addCapture(store, device, { projectId: null });
+  store.dispatch(pairSaved(buildPair({ beforeId: otherCapture.id, afterId: captures[0].id })));
+
+  await renderExport(device, "PDF");
+
+  expect(screen.getByText(/^1 pair is left out/)).toBeOnTheScreen();
 });
