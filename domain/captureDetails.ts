@@ -1,5 +1,5 @@
 import type { CaptureDraft, LabeledValues } from "../types/records";
-import type { FieldEntry } from "./workFields";
+import { listFieldEntries, type FieldEntry } from "./workFields";
 
 /** Returns the details that an After photo takes from its Before photo, instead of the camera's. */
 export function getAfterDetails(
@@ -27,4 +27,16 @@ export function getKeptValues(values: LabeledValues, entries: readonly FieldEntr
     fieldLabels[key] = label;
   }
   return { fieldValues, fieldLabels };
+}
+
+/** Returns `nextValues`, overridden by the values in `keptValues` that the user had changed from `previousValues`. */
+export function replaceStartingValues(
+  keptValues: LabeledValues,
+  previousValues: LabeledValues,
+  nextValues: LabeledValues,
+): LabeledValues {
+  const changedEntries = listFieldEntries(keptValues).filter(
+    ({ key, value }) => value !== (previousValues.fieldValues[key] ?? ""),
+  );
+  return getKeptValues(nextValues, changedEntries);
 }

@@ -1,4 +1,5 @@
 import type { LabeledValues, WorkFieldDef } from "../types/records";
+import { parseNumberInput } from "./numbers";
 import { normalizeName } from "./text";
 
 export interface FieldEntry {
@@ -39,6 +40,25 @@ export function toOrderedValues(
 
 function listDefaultEntries(workFields: readonly WorkFieldDef[]): FieldEntry[] {
   return workFields.map(({ key, label, defaultValue }) => ({ key, label, value: defaultValue ?? "" }));
+}
+
+/**
+ * Returns a preset's values for a project. A value that was typed as free text is parsed if the project has a
+ * number field for it, and is omitted if it is not a number.
+ */
+export function resolvePresetValues(
+  preset: LabeledValues | null | undefined,
+  workFields: readonly WorkFieldDef[],
+  decimalSeparator: string,
+): LabeledValues {
+  const entries = (preset ? listFieldEntries(preset) : []).map((entry) => {
+    const isNumberField = workFields.some(({ key, type }) => key === entry.key && type === "number");
+    if (!isNumberField) return entry;
+    // A comma locale would parse a stored 1.234 as 1234.
+    const isStoredForm = parseNumberInput(entry.value, ".") === entry.value;
+    return isStoredForm ? entry : { ...entry, value: parseNumberInput(entry.value, decimalSeparator) ?? "" };
+  });
+  return toLabeledValues(entries);
 }
 
 /** Applies `overrides` in order to the fields' defaults. A defined field keeps its current label. */

@@ -14,8 +14,11 @@ interface ChangedEntry extends FieldEntry {
 export interface WorkFieldForm {
   rows: { field: WorkFieldDef; value: string; error: string | null }[];
   setValue: (field: WorkFieldDef, text: string) => void;
-  /** Fills the empty fields from `preset`, in place of the values from the previous call. */
-  applyPreset: (preset: LabeledValues | undefined) => void;
+  /**
+   * Applies `preset`, in place of the previous call's, to the fields that are empty or still have their value from
+   * `startingValues`.
+   */
+  applyPreset: (preset: LabeledValues, startingValues: LabeledValues) => void;
   hasChanges: boolean;
   /** Returns the touched fields with their values in stored form, or shows the errors and returns null. */
   validate: () => FieldEntry[] | null;
@@ -71,10 +74,12 @@ export function useWorkFieldForm(
     setChangeByKey((changes) => new Map(changes).set(key, { key, label, value, typedField: field }));
   }
 
-  function applyPreset(preset: LabeledValues | undefined): void {
+  function applyPreset(preset: LabeledValues, startingValues: LabeledValues): void {
     const changes = new Map([...changeByKey].filter(([, { typedField }]) => typedField !== null));
-    for (const entry of preset ? listFieldEntries(preset) : []) {
-      if (getValue(entry.key, changes).trim() === "") changes.set(entry.key, { ...entry, typedField: null });
+    for (const entry of listFieldEntries(preset)) {
+      const value = getValue(entry.key, changes).trim();
+      const isStartingValue = !changes.has(entry.key) && value === startingValues.fieldValues[entry.key];
+      if (value === "" || isStartingValue) changes.set(entry.key, { ...entry, typedField: null });
     }
     setChangeByKey(changes);
   }

@@ -1,6 +1,5 @@
 import { getRecentFix } from "../domain/location";
 import { createTimestamp, getDay } from "../domain/timestamps";
-import { mergeStartingValues } from "../domain/workFields";
 import { inspectOriginal, moveToMediaDirectory } from "../services/originalService";
 import { writeSidecar } from "../services/sidecarService";
 import { tryOperation } from "../services/tasks";
@@ -20,6 +19,7 @@ import { selectActivePreset } from "./presetsSlice";
 import { selectActiveProject, selectProjectById } from "./projectsSlice";
 import { saveSettled, saveStarted, selectLoadStatus } from "./sessionSlice";
 import type { AppThunk, RootState } from "./types";
+import { selectStartingValues } from "./workFieldSelectors";
 
 /** Returns the kept details if they apply to the active project on `day`. */
 export function selectKeptDetails(state: RootState, day: string): KeptDetails | null {
@@ -41,7 +41,7 @@ export function selectNextDetails(
     presetId: preset?.id ?? null,
     presetName: preset?.name ?? null,
     filenameTemplate: preset?.filenameTemplate ?? state.settings.defaultTemplate,
-    ...mergeStartingValues(project?.workFields ?? [], [preset, keptDetails]),
+    ...selectStartingValues(state, project?.id ?? null, preset, keptDetails),
     note: null,
     tag: keptDetails?.tag ?? null,
   };

@@ -9,9 +9,9 @@ import { regenerateFileName, selectExpandedName } from "./captureNaming";
 import { capturesUpdated, selectCapturesByIds } from "./capturesSlice";
 import { syncPairProjects } from "./pairThunks";
 import { selectPresetById } from "./presetsSlice";
-import { selectProjectById } from "./projectsSlice";
 import { seqsRetired } from "./retiredSeqsSlice";
 import type { AppThunk, RootState } from "./types";
+import { selectWorkFields } from "./workFieldSelectors";
 
 /** A property that is absent leaves the capture's value as it is. */
 export interface CaptureEdit {
@@ -43,10 +43,12 @@ function applyEdit(state: RootState, capture: Capture, edit: CaptureEdit): Captu
     tag = capture.tag,
     note = capture.note,
   } = edit;
-  const workFields = selectProjectById(state, projectId)?.workFields ?? [];
   return {
     ...applyPreset(state, capture, presetId),
-    ...toOrderedValues(workFields, [...listFieldEntries(capture), ...(edit.fields ?? [])]),
+    ...toOrderedValues(selectWorkFields(state, projectId), [
+      ...listFieldEntries(capture),
+      ...(edit.fields ?? []),
+    ]),
     projectId,
     tag,
     note: trimToNull(note),

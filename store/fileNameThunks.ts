@@ -1,11 +1,12 @@
 import { createUniqueFileName } from "../domain/fileNames";
 import { expandTemplate } from "../domain/fileNameTemplate";
-import { mergeStartingValues, toLabeledValues, type FieldEntry } from "../domain/workFields";
+import { toLabeledValues, type FieldEntry } from "../domain/workFields";
 import type { Capture } from "../types/records";
 import { allocateCaptureName, regenerateFileName, selectExpandedName } from "./captureNaming";
 import { capturesUpdated, selectCapturesByIds } from "./capturesSlice";
 import { selectProjectById } from "./projectsSlice";
 import type { AppThunk, RootState } from "./types";
+import { selectStartingValues } from "./workFieldSelectors";
 
 export interface FileNameInput {
   template: string;
@@ -22,7 +23,7 @@ export function getNextFileName(
   return (_dispatch, getState, { nameIndex }) => {
     const project = selectProjectById(getState(), projectId);
     const presetValues = toLabeledValues(preset?.entries ?? []);
-    const { fieldValues } = mergeStartingValues(project?.workFields ?? [], [presetValues]);
+    const { fieldValues } = selectStartingValues(getState(), projectId, presetValues);
     const expandedName = expandTemplate(template.trim(), {
       takenAt,
       projectName: project?.name ?? null,

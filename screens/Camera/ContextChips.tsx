@@ -10,9 +10,9 @@ import { NO_PROJECT_LABEL } from "../../domain/projects";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { selectActivePreset } from "../../store/presetsSlice";
+import { activatePreset } from "../../store/presetThunks";
 import { selectActiveProject } from "../../store/projectsSlice";
 import { activateProject } from "../../store/projectThunks";
-import { settingsChanged } from "../../store/settingsSlice";
 
 /** In a narrower window, the dropdown icon would truncate a typical project name. */
 const MIN_DROPDOWN_WINDOW_WIDTH = 384;
@@ -37,7 +37,7 @@ export function ContextChips({ isDisabled }: { isDisabled: boolean }): ReactElem
   }
 
   function changePreset(presetId: string | null): void {
-    dispatch(settingsChanged({ activePresetId: presetId }));
+    dispatch(activatePreset(presetId));
     closePicker();
   }
 

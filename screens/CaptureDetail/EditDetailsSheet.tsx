@@ -21,6 +21,7 @@ import { useToast } from "../../hooks/useToast";
 import { selectCaptureNames } from "../../store/captureSelectors";
 import { editCaptures } from "../../store/editThunks";
 import { selectPresetById } from "../../store/presetsSlice";
+import { selectPresetValues, selectStartingValues } from "../../store/workFieldSelectors";
 import type { Capture } from "../../types/records";
 
 interface EditDetailsSheetProps {
@@ -54,8 +55,13 @@ export function EditDetailsSheet({ capture, onClose }: EditDetailsSheetProps): R
   }
 
   function changePreset(nextPresetId: string | null): void {
-    if (nextPresetId !== presetId)
-      form.workFields.applyPreset(selectPresetById(store.getState(), nextPresetId));
+    if (nextPresetId !== presetId) {
+      const state = store.getState();
+      form.workFields.applyPreset(
+        selectPresetValues(state, projectId, selectPresetById(state, nextPresetId)),
+        selectStartingValues(state, capture.projectId, selectPresetById(state, capture.presetId)),
+      );
+    }
     setPresetId(nextPresetId);
     closePicker();
   }

@@ -18,8 +18,7 @@ import { useAppDispatch } from "../../hooks/useAppStore";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useToast } from "../../hooks/useToast";
 import type { RootScreenProps } from "../../navigation/routes";
-import { deletePreset, savePreset } from "../../store/presetThunks";
-import { settingsChanged } from "../../store/settingsSlice";
+import { activatePreset, deletePreset, savePreset } from "../../store/presetThunks";
 import { CategoryField } from "./CategoryField";
 import { DefaultValuesCard } from "./DefaultValuesCard";
 import { ScopeField } from "./ScopeField";
@@ -47,7 +46,7 @@ export function PresetEditScreen({ navigation, route }: RootScreenProps<"PresetE
 
   function commitPreset(): void {
     const { id } = dispatch(savePreset(toPresetValues(form, context), preset?.id ?? null));
-    if (route.params.activatesPreset) dispatch(settingsChanged({ activePresetId: id }));
+    if (route.params.activatesPreset) dispatch(activatePreset(id));
     leaveScreen();
   }
 

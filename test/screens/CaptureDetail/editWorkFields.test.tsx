@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { presetSaved } from "../../../store/presetsSlice";
+import { activatePreset } from "../../../store/presetThunks";
 import type { CaptureDraft } from "../../../types/records";
+import { buildPreset } from "../../support/builders";
 import { pickOption, readStoredCaptures } from "../../support/cameraActions";
 import { renderCaptureDetail } from "../../support/captureDetailActions";
 import { setUpJobSite } from "../../support/jobSite";
@@ -34,7 +37,7 @@ test("another project renames the capture, adds its fields and keeps the values 
   ]);
 });
 
-test("a newly chosen preset fills only the empty fields", async () => {
+test("a newly chosen preset fills the empty fields and keeps an entered value", async () => {
   const { device, user, preset } = await setUpEditSheet({
     fieldValues: { room: "Pantry" },
     fieldLabels: { room: "Room" },
@@ -46,6 +49,25 @@ test("a newly chosen preset fills only the empty fields", async () => {
   expect(await readStoredCaptures(device)).toMatchObject([
     { presetId: preset.id, fieldValues: { room: "Pantry", trade: "Wiring" } },
   ]);
+});
+
+test("a newly chosen preset replaces the previous preset's values and the project's defaults", async () => {
+  const { device, store, preset } = await setUpJobSite();
+  const fieldValues = { trade: "Pipes", permit: "P-7" };
+  store.dispatch(
+    presetSaved(
+      buildPreset({ name: "Plumbing", fieldValues, fieldLabels: { trade: "Trade", permit: "Permit" } }),
+    ),
+  );
+  store.dispatch(activatePreset(preset.id));
+  await addCapture(store, device);
+  const user = await renderCaptureDetail(device);
+  await pressButton(user, "Edit details");
+
+  await pickOption(user, "Preset", "Plumbing");
+  await pressButton(user, "Save details");
+
+  expect(await readStoredCaptures(device)).toMatchObject([{ fieldValues }]);
 });
 
 test("changing the project clears a preset that belongs to the previous one", async () => {
