@@ -1,6 +1,7 @@
 import { addHours, startOfDay, subDays } from "date-fns";
 
 import { createTimestamp } from "../../domain/timestamps";
+import { listFieldEntries, toOrderedValues } from "../../domain/workFields";
 import { getOriginalUri } from "../../services/mediaPaths";
 import { createDraft, saveCapture } from "../../store/captureThunks";
 import { selectAllCaptures, selectCaptureIds } from "../../store/capturesSlice";
@@ -12,6 +13,7 @@ import { projectSaved } from "../../store/projectsSlice";
 import { settingsChanged } from "../../store/settingsSlice";
 import { startApp } from "../../store/startupThunks";
 import { verifyCaptures } from "../../store/verifyThunks";
+import { selectWorkFields } from "../../store/workFieldSelectors";
 import type { DeviceServices } from "../../types/device";
 import type { Capture } from "../../types/records";
 import { fetchAssetBytes } from "../browser/assetFiles";
@@ -77,10 +79,9 @@ async function addCapture(context: SeedContext, { site }: SampleVisit, sample: S
   store.dispatch(settingsChanged({ activeProjectId: site, activePresetId: sample.preset ?? null }));
   const fix = site && createSiteFix(site, device.clock.getNowMs());
   const draft = store.dispatch(createDraft(isVideo ? "video" : "photo", fix));
-  const { fieldValues, fieldLabels } = toSampleValues(sample.values ?? {});
+  const entries = [draft, toSampleValues(sample.values ?? {})].flatMap(listFieldEntries);
   const details = {
-    fieldValues: { ...draft.fieldValues, ...fieldValues },
-    fieldLabels: { ...draft.fieldLabels, ...fieldLabels },
+    ...toOrderedValues(selectWorkFields(store.getState(), site), entries),
     tag: sample.tag ?? null,
     note: sample.note ?? null,
   };
