@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { DiscardDialog } from "../../components/DiscardDialog";
 import { EmptyState } from "../../components/EmptyState";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { ExportBar } from "./ExportBar";
 import { OptionsView } from "./OptionsView";
 import { PartsDialog } from "./PartsDialog";
 import { ProgressView } from "./ProgressView";
@@ -25,18 +26,18 @@ export function ExportSteps(params: ExportParams): ReactElement {
   // ProgressView has its own guard, and a finished report holds the text.
   const hasUnsavedCover = form.hasEditedCover && step.name !== "building" && step.name !== "done";
 
-  if (form.captures.length === 0) {
-    return (
-      <EmptyState
-        icon="tray-arrow-up"
-        title="Nothing to export"
-        message="There are no photos or videos here yet. Take some, then come back for a report or an archive."
-        action={{ label: "Go back", onPress: () => navigation.goBack() }}
-      />
-    );
-  }
-
   function renderStep(): ReactElement {
+    if (form.captures.length === 0) {
+      return (
+        <EmptyState
+          icon="tray-arrow-up"
+          title="Nothing to export"
+          message="There are no photos or videos here yet. Take some, then come back for a report or an archive."
+          action={{ label: "Go back", onPress: () => navigation.goBack() }}
+        />
+      );
+    }
+
     const isStarting = flow.progress !== null;
     switch (step.name) {
       case "options":
@@ -50,7 +51,7 @@ export function ExportSteps(params: ExportParams): ReactElement {
       case "building":
         return <ProgressView request={step.request} progress={flow.progress} onCancel={flow.cancelExport} />;
       case "done":
-        return <ResultView request={step.request} output={step.output} onShowOptions={flow.showOptions} />;
+        return <ResultView request={step.request} output={step.output} />;
       default:
         return (
           <StoppedView
@@ -65,6 +66,10 @@ export function ExportSteps(params: ExportParams): ReactElement {
 
   return (
     <>
+      <ExportBar
+        projectId={params.projectId}
+        onShowOptions={step.name === "done" ? flow.showOptions : undefined}
+      />
       {renderStep()}
       {flow.partsConfirmation && <PartsDialog confirmation={flow.partsConfirmation} />}
       {hasUnsavedCover && <UnsavedCoverGuard />}

@@ -22,7 +22,6 @@ const MIN_HEIGHT_FOR_PICTURE = 740;
 interface ResultViewProps {
   request: ExportRequest;
   output: ExportOutput;
-  onShowOptions: () => void;
 }
 
 /** "Kitchen-Remodel_20270108.pdf · 16 pages · 4.9 MB" or "2 parts · 5.1 GB" */
@@ -32,7 +31,7 @@ function describeOutput({ files, pageCount }: ExportOutput): string {
   return [...fileNames, ...pageCounts, formatOutputSize(files)].join(" · ");
 }
 
-export function ResultView({ request, output, onShowOptions }: ResultViewProps): ReactElement {
+export function ResultView({ request, output }: ResultViewProps): ReactElement {
   const delivery = useFileDelivery();
   const previewReport = useReportPreview();
   const { files } = output;
@@ -79,7 +78,6 @@ export function ResultView({ request, output, onShowOptions }: ResultViewProps):
           ))}
         </Card>
       )}
-      <AppButton label="Back to options" variant="text" isCompact onPress={onShowOptions} />
       <FileDeliveryDialogs delivery={delivery} />
     </StatusLayout>
   );

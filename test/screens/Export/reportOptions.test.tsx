@@ -38,7 +38,7 @@ test("a finished report leads back to its options, with the cover details kept",
   const { device, user } = await enterCoverDetails();
   await createPdf(user, device);
 
-  await pressButton(user, "Back to options");
+  await pressButton(user, "Options");
 
   expect(await screen.findByRole("button", { name: /^Kitchen Remodel, Ana Reyes/ })).toBeOnTheScreen();
 });
